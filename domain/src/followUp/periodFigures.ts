@@ -1,0 +1,83 @@
+import {
+  countDates,
+  filterByRange,
+  getEarlierDate,
+  getLaterDate,
+  getRangeEndingOn,
+  isInRange,
+  shiftDate,
+  type DateRange,
+  type LocalDate,
+} from '../dates';
+import { getAssignmentOutcome, type AssignmentFacts } from './adherence';
+import { computeAverageMood, sumMoods, type DatedMood } from './mood';
+import { TIMELINE_DAYS, type Timeline } from './timeline';
+
+export const BRIEF_DEFAULT_DAYS = 7;
+export const BRIEF_MAXIMUM_DAYS = TIMELINE_DAYS / 2;
+
+export interface PeriodFigures {
+  period: DateRange;
+  dayCount: number;
+  checkInCount: number;
+  averageMood: number | null;
+  /** The most recent of the check-ins with the lowest mood. */
+  lowestDay: DatedMood | null;
+  /** Activities submitted in the period, late ones included. */
+  doneCount: number;
+  /** Activities due in the period, past due and not submitted. */
+  missedCount: number;
+}
+
+export interface SessionBrief extends PeriodFigures {
+  /** Average of the equally long period before. */
+  previousAverageMood: number | null;
+  /** True when the last session is older than `BRIEF_MAXIMUM_DAYS`. */
+  isTruncated: boolean;
+}
+
+export function computePeriodFigures(
+  period: DateRange,
+  checkIns: readonly DatedMood[],
+  assignments: readonly AssignmentFacts[],
+  today: LocalDate,
+): PeriodFigures {
+  const lowestFirst = filterByRange(checkIns, period).sort(
+    (first, second) => first.mood - second.mood || second.date.localeCompare(first.date),
+  );
+  return {
+    period,
+    dayCount: countDates(period),
+    checkInCount: lowestFirst.length,
+    averageMood: computeAverageMood(sumMoods(checkIns, period)),
+    lowestDay: lowestFirst[0] ?? null,
+    doneCount: assignments.filter(
+      ({ cancelled, submittedOn }) => !cancelled && submittedOn && isInRange(submittedOn, period),
+    ).length,
+    missedCount: assignments.filter(
+      (assignment) =>
+        isInRange(assignment.dueDate, period) &&
+        getAssignmentOutcome(assignment, today) === 'missed',
+    ).length,
+  };
+}
+
+export function computeSessionBrief(
+  timeline: Timeline,
+  dates: { lastSession: LocalDate | null; linkedOn: LocalDate; today: LocalDate },
+): SessionBrief {
+  const { lastSession, linkedOn, today } = dates;
+  const requestedStart = lastSession
+    ? shiftDate(lastSession, 1)
+    : getRangeEndingOn(today, BRIEF_DEFAULT_DAYS).from;
+  const start = getEarlierDate(getLaterDate(requestedStart, linkedOn), today);
+  const earliestStart = getRangeEndingOn(today, BRIEF_MAXIMUM_DAYS).from;
+  const period = { from: getLaterDate(start, earliestStart), to: today };
+  const previousPeriod = getRangeEndingOn(shiftDate(period.from, -1), countDates(period));
+
+  return {
+    ...computePeriodFigures(period, timeline.check_ins, timeline.assignments, today),
+    previousAverageMood: computeAverageMood(sumMoods(timeline.check_ins, previousPeriod)),
+    isTruncated: start < earliestStart,
+  };
+}

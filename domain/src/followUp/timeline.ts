@@ -1,0 +1,87 @@
+import { toAssignmentFacts, type Assignment } from '../activities/assignment';
+import type { CheckInEntry, Emotion } from '../checkIns/checkIn';
+import type { Stored } from '../data/collections';
+import { getRangeEndingOn, type Instant, type LocalDate } from '../dates';
+import type { AssignmentFacts } from './adherence';
+import type { DatedMood } from './mood';
+
+/** Covers the longest session brief and the period it is compared with. */
+export const TIMELINE_DAYS = 180;
+
+export interface TimelineCheckIn extends DatedMood {
+  id: string;
+  emotions: Emotion[];
+  /** The check-in's `updated_at`. */
+  revision: Instant;
+}
+
+export interface TimelineAssignment extends AssignmentFacts {
+  id: string;
+  title: string;
+}
+
+/** A link's recent records without their text, so that charts and figures cost one read. */
+export interface Timeline {
+  check_ins: TimelineCheckIn[];
+  assignments: TimelineAssignment[];
+}
+
+/** Records that were read again. Each replaces its entry, or removes it if it left the link. */
+export interface TimelineSources {
+  checkIns: readonly Stored<CheckInEntry>[];
+  assignments: readonly Stored<Assignment>[];
+}
+
+export const EMPTY_TIMELINE: Timeline = { check_ins: [], assignments: [] };
+
+function replaceById<T extends { id: string }>(
+  entries: readonly T[],
+  reread: readonly { id: string }[],
+  replacements: readonly T[],
+): T[] {
+  const rereadIds = new Set(reread.map((record) => record.id));
+  const kept = entries.filter((entry) => !rereadIds.has(entry.id));
+  const entriesById = new Map([...kept, ...replacements].map((entry) => [entry.id, entry]));
+  return [...entriesById.values()].sort((first, second) => first.id.localeCompare(second.id));
+}
+
+export function updateTimeline(
+  timeline: Timeline,
+  linkId: string,
+  sources: TimelineSources,
+  today: LocalDate,
+): Timeline {
+  const checkIns = replaceById(
+    timeline.check_ins,
+    sources.checkIns,
+    sources.checkIns
+      .filter((checkIn) => checkIn.link_id === linkId)
+      .map(({ id, date, mood, emotions, updated_at }) => ({
+        id,
+        date,
+        mood,
+        emotions,
+        revision: updated_at,
+      })),
+  );
+  const assignments = replaceById(
+    timeline.assignments,
+    sources.assignments,
+    sources.assignments.map((assignment) => ({
+      id: assignment.id,
+      title: assignment.template_snapshot.title,
+      ...toAssignmentFacts(assignment),
+    })),
+  );
+
+  const checkInCutoff = getRangeEndingOn(today, TIMELINE_DAYS).from;
+  const assignmentCutoff = getRangeEndingOn(today, TIMELINE_DAYS / 2).from;
+  // Ids end with the date, so the last entry is the latest. It is kept at any age for `lastCheckIn`.
+  const latestCheckIn = checkIns.at(-1);
+  return {
+    check_ins: checkIns.filter(
+      (checkIn) => checkIn.date >= checkInCutoff || checkIn === latestCheckIn,
+    ),
+    assignments: assignments.filter((assignment) => assignment.dueDate >= assignmentCutoff),
+  };
+}

@@ -1,0 +1,13 @@
+/** Returns a number in [0, 1), like `Math.random`. */
+export type RandomSource = () => number;
+
+export function drawInteger(random: RandomSource, exclusiveMaximum: number): number {
+  return Math.floor(random() * exclusiveMaximum);
+}
+
+export function shuffleItems<T>(items: readonly T[], random: RandomSource): T[] {
+  return items
+    .map((item) => ({ item, sortKey: random() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}
