@@ -1,0 +1,38 @@
+import { HOUR_MS, MINUTE_MS, RESET_CODE_LIFETIME_MINUTES } from '@entretempo/domain';
+import { enqueueMail } from '../mail/enqueueMail';
+import { definePublicCallable } from '../platform/callables';
+import { commitBatch, readDocument } from '../platform/documents';
+import { claimRateLimitSlot, type RateLimit } from '../platform/rateLimits';
+import { getResetCodeId } from './resetCodes';
+
+const REQUEST_LIMIT: RateLimit = {
+  name: 'reset_request',
+  maximumCount: 3,
+  windowMs: HOUR_MS,
+  errorCode: 'reset_rate_limited',
+};
+
+/** Never looks the address up, so its reply and timing are the same for an unknown one. */
+export const requestPasswordReset = definePublicCallable(
+  'requestPasswordReset',
+  async ({ requestId, email, language }, { now }) => {
+    const id = getResetCodeId(email);
+    const previousRequest = await readDocument('resetCodes', id);
+    if (previousRequest?.request_id === requestId) return;
+
+    await claimRateLimitSlot(REQUEST_LIMIT, id, now);
+    await commitBatch((writer) => {
+      writer.set('resetCodes', id, {
+        request_id: requestId,
+        code_hash: null,
+        is_used: false,
+        expires_at: now + RESET_CODE_LIFETIME_MINUTES * MINUTE_MS,
+      });
+      enqueueMail(
+        writer,
+        { kind: 'password_reset', to: email, language, source_id: requestId },
+        now,
+      );
+    });
+  },
+);
