@@ -1,0 +1,20 @@
+const path = require('node:path');
+const { getConfig } = require('expo/config');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  // expo-sqlite runs as WebAssembly on the web.
+  config.resolver.assetExts.push('wasm');
+  // The web build inlines the app config, and Metro would otherwise reuse it after a change.
+  config.cacheVersion = JSON.stringify([
+    path.basename(projectRoot),
+    getConfig(projectRoot).exp.extra,
+  ]);
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'src/theme/global.css'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

@@ -1,0 +1,60 @@
+import type { Stored, Summary } from '@entretempo/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLiveDocument } from '../../hooks/useLiveData';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useToday } from '../../stores/device';
+import { Button } from '../ui/Button';
+import { LiveContent } from '../ui/LiveContent';
+import { Notice } from '../ui/Notice';
+import { AlertBanner } from './AlertBanner';
+import type { PatientDialog } from './PatientDialogs';
+import { SessionBriefCard } from './SessionBriefCard';
+
+export function PatientOverview({
+  summary,
+  onOpenDialog,
+}: {
+  summary: Stored<Summary>;
+  onOpenDialog(dialog: PatientDialog): void;
+}): ReactNode {
+  const { t, formatDate } = useTranslator();
+  const today = useToday();
+  const date = formatDate(summary.as_of, 'full');
+
+  return (
+    <>
+      {summary.status === 'archived' && (
+        <Notice
+          tone="subtle"
+          icon="archive"
+          title={t('archive.endedOn', { date })}
+          body={t('archive.readOnly')}
+        />
+      )}
+      {summary.status === 'active' && summary.as_of < today && (
+        <Notice tone="subtle" icon="clock" body={t('dashboard.figuresFrom', { date })} />
+      )}
+      <AlertBanner summary={summary} onReview={() => onOpenDialog('review')} />
+      <LiveContent source={useLiveDocument('timelines', summary.id)} skeletonRowCount={2}>
+        {(timeline) => <SessionBriefCard summary={summary} timeline={timeline} />}
+      </LiveContent>
+      <View className="-mx-2 -my-2 flex-row flex-wrap justify-between">
+        <Button
+          label={t('adherence.explain')}
+          icon="percent"
+          variant="ghost"
+          size="small"
+          onPress={() => onOpenDialog('adherence')}
+        />
+        <Button
+          label={t('alert.history')}
+          icon="flag"
+          variant="ghost"
+          size="small"
+          onPress={() => onOpenDialog('alertHistory')}
+        />
+      </View>
+    </>
+  );
+}

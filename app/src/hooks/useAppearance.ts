@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { PALETTES, type Colors, type ColorScheme } from '../theme/tokens';
+
+export interface Appearance {
+  scheme: ColorScheme;
+  /** For SVG and for props that take a colour. Views use the Tailwind tokens. */
+  colors: Colors;
+  isWide: boolean;
+  reducesMotion: boolean;
+}
+
+export const AppearanceContext = createContext<Appearance>({
+  scheme: 'light',
+  colors: PALETTES.light,
+  isWide: false,
+  reducesMotion: false,
+});
+
+export function useAppearance(): Appearance {
+  return use(AppearanceContext);
+}

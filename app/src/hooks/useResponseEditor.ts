@@ -1,0 +1,80 @@
+import {
+  getNextRevisionTime,
+  hasOverlongAnswer,
+  sanitizeAnswers,
+  type Answer,
+  type Answers,
+  type Assignment,
+  type ResponseEntry,
+  type ResponseState,
+  type Stored,
+} from '@entretempo/domain';
+import { getDeviceTime } from '../services/device/locale';
+import { readDraft } from '../stores/drafts';
+import { getOutbox } from '../stores/outbox';
+import { useDraft } from './useDraft';
+import { useLiveDocument } from './useLiveData';
+import { useOutboxRecords } from './useOutboxRecords';
+
+export interface ResponseEditor {
+  /** Null before the first save. */
+  state: ResponseState | null;
+  answers: Answers;
+  /** True while a draft from another device may still arrive. */
+  isLoading: boolean;
+  isDraftSaved: boolean;
+  hasUnqueuedChanges: boolean;
+  setAnswer(itemId: string, answer: Answer): void;
+  save(state: 'draft' | 'submitted'): Promise<void>;
+}
+
+/** A final response outranks any draft; otherwise the later revision wins. */
+function pickCurrentResponse(
+  stored: ResponseEntry | null | undefined,
+  queued: ResponseEntry | undefined,
+): ResponseEntry | undefined {
+  if (!stored || !queued) return stored ?? queued;
+  if (stored.state !== 'draft') return stored;
+  return queued.state !== 'draft' || queued.updated_at > stored.updated_at ? queued : stored;
+}
+
+export function useResponseEditor(assignment: Stored<Assignment>): ResponseEditor {
+  const stored = useLiveDocument('responses', assignment.id);
+  const queued = useOutboxRecords('response').find((record) => record.id === assignment.id);
+  const response = pickCurrentResponse(stored.data, queued?.payload);
+
+  const draftKey = `answers:${assignment.id}`;
+  const draft = useDraft<Answers>(draftKey);
+  const isFinal = response !== undefined && response.state !== 'draft';
+  const answers = isFinal ? response.answers : { ...response?.answers, ...draft.value };
+
+  return {
+    state: response?.state ?? null,
+    answers,
+    isLoading:
+      assignment.status === 'draft' &&
+      !response &&
+      stored.data === undefined &&
+      stored.errorCode === null,
+    isDraftSaved: draft.value ? draft.isPersisted : response !== undefined,
+    hasUnqueuedChanges: draft.value !== undefined && !hasOverlongAnswer(answers),
+    setAnswer: (itemId, answer) =>
+      draft.write({ ...readDraft<Answers>(draftKey), [itemId]: answer }),
+    save: async (state) => {
+      // A draft omits untouched items, so that it cannot erase answers given on another device.
+      const items = assignment.template_snapshot.items.filter(
+        (item) => state === 'submitted' || item.id in answers,
+      );
+      const time = getDeviceTime();
+      const payload = {
+        patient_id: assignment.patient_id,
+        state,
+        answers: sanitizeAnswers(items, answers),
+        utc_offset_minutes: time.utcOffsetMinutes,
+        updated_at: getNextRevisionTime(time.instant, response),
+      };
+      await getOutbox().save({ kind: 'response', id: assignment.id, payload });
+      if (readDraft(draftKey) === draft.value) draft.clear();
+    },
+  };
+}

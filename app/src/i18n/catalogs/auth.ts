@@ -1,0 +1,76 @@
+import type { Catalog } from '../catalog';
+
+export const authMessages = {
+  'welcome.title': ['Welcome', 'Boas-vindas'],
+  'welcome.patient': ['I am a patient', 'Sou paciente'],
+  'welcome.psychologist': ['I am a psychologist', 'Sou psicólogo(a)'],
+  'field.name': ['Full name', 'Nome completo'],
+  'field.email': ['E-mail', 'E-mail'],
+  'field.password': ['Password', 'Senha'],
+  'field.passwordHint': [
+    'At least 8 characters, with a letter and a digit.',
+    'Pelo menos 8 caracteres, com uma letra e um número.',
+  ],
+  'field.showPassword': ['Show password', 'Mostrar senha'],
+  'field.hidePassword': ['Hide password', 'Ocultar senha'],
+  'field.phone': ['Mobile number', 'Celular'],
+  'field.taxId': ['CPF or CNPJ', 'CPF ou CNPJ'],
+  'field.crpHint': [
+    'Your patients will see it beside your name.',
+    'Seus pacientes o verão ao lado do seu nome.',
+  ],
+  'field.inviteCode': ['Invite code', 'Código do convite'],
+  'field.inviteCodeHint': [
+    'The 8 characters in your psychologist’s invitation.',
+    'Os 8 caracteres do convite que você recebeu.',
+  ],
+  'signIn.title': ['Good to see you', 'Que bom ver você'],
+  'signIn.subtitle': ['Use your e-mail and password.', 'Use seu e-mail e sua senha.'],
+  'signIn.submit': ['Sign in', 'Entrar'],
+  'signIn.forgotPassword': ['Forgot password', 'Esqueci a senha'],
+  'signUp.patientTitle': ['Create your account', 'Crie sua conta'],
+  'signUp.patientSubtitle': ['Have your invitation at hand.', 'Tenha seu convite em mãos.'],
+  'signUp.psychologistTitle': ['Create your professional account', 'Crie sua conta profissional'],
+  'signUp.psychologistSubtitle': [
+    'Follow your patients between sessions.',
+    'Acompanhe seus pacientes entre as sessões.',
+  ],
+  'signUp.details': ['Your details', 'Seus dados'],
+  'signUp.beforeYouStart': ['Before you start', 'Antes de começar'],
+  'signUp.acceptDisclaimer': ['I have read and accept this notice', 'Li e aceito este aviso'],
+  'signUp.submit': ['Create account', 'Criar conta'],
+  'sharing.title': ['What your psychologist will see', 'O que seu psicólogo(a) verá'],
+  'sharing.visible': [
+    'Your psychologist sees your name, e-mail, phone and emergency contact, and the check-ins, submitted activities, game results and messages from while you are linked.',
+    'Seu psicólogo(a) vê seu nome, e-mail, telefone e contato de emergência, além dos check-ins, atividades enviadas, resultados de jogos e mensagens do período do vínculo.',
+  ],
+  'sharing.hidden': [
+    'They never see your CPF, the text of your drafts, or anything from before or after the link.',
+    'Nunca vê seu CPF, o texto dos seus rascunhos nem o que é de antes ou depois do vínculo.',
+  ],
+  'sharing.accept': [
+    'I agree to share this with my psychologist',
+    'Concordo em compartilhar esses dados com meu psicólogo(a)',
+  ],
+  'reset.title': ['Reset password', 'Redefinir senha'],
+  'reset.step': ['Step %{step} of 2', 'Etapa %{step} de 2'],
+  'reset.emailHint': ['We will send a 6-digit code.', 'Enviaremos um código de 6 dígitos.'],
+  'reset.sendCode': ['Send code', 'Enviar código'],
+  'reset.sent': [
+    'If %{email} has an account, a code is on its way. It is valid for %{minutes} minutes.',
+    'Se %{email} tiver uma conta, um código está a caminho. Ele vale por %{minutes} minutos.',
+  ],
+  'reset.code': ['6-digit code', 'Código de 6 dígitos'],
+  'reset.newPassword': ['New password', 'Nova senha'],
+  'reset.submit': ['Change password', 'Alterar senha'],
+  'reset.resend': ['Send a new code', 'Enviar novo código'],
+  'reset.resent': [
+    'New code requested. Earlier codes no longer work.',
+    'Novo código solicitado. Os anteriores não valem mais.',
+  ],
+  'reset.changeEmail': ['Use another e-mail', 'Usar outro e-mail'],
+  'reset.done': [
+    'Password changed. Sign in with the new one.',
+    'Senha alterada. Entre com a nova senha.',
+  ],
+} satisfies Catalog;

@@ -1,0 +1,62 @@
+import { patientSignUpSchema } from '@entretempo/domain';
+import type { ReactNode } from 'react';
+import { FactList, SHARING_FACTS } from '../../components/account/FactList';
+import { DisclaimerCard, PersonalDetailsCard } from '../../components/account/SignUpCards';
+import { FormCheckbox, FormField } from '../../components/forms/FormField';
+import { INPUT_PRESETS } from '../../components/forms/inputPresets';
+import { SubmitButton } from '../../components/ui/ActionFeedback';
+import { Card } from '../../components/ui/Card';
+import { Screen } from '../../components/ui/Screen';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { formatInviteCode } from '../../i18n/masks';
+import type { AuthScreenProps } from '../../navigation/routes';
+import { signUpUser } from '../../services/auth/signUp';
+
+const BLANK_FORM = {
+  role: 'patient',
+  name: '',
+  email: '',
+  password: '',
+  cpf: '',
+  phone: '',
+  acceptsSharing: false,
+  acceptsDisclaimer: false,
+} as const;
+
+export function PatientSignUpScreen({ route }: AuthScreenProps<'PatientSignUp'>): ReactNode {
+  const { t, language } = useTranslator();
+  const inviteCode = formatInviteCode(String(route.params?.code ?? ''));
+  const { control, status, submit } = useValidatedForm(
+    patientSignUpSchema,
+    { ...BLANK_FORM, inviteCode },
+    (values) => signUpUser(values, language),
+  );
+
+  return (
+    <Screen
+      title={t('signUp.patientTitle')}
+      subtitle={t('signUp.patientSubtitle')}
+      hasBackButton
+      footer={<SubmitButton label={t('signUp.submit')} status={status} onPress={submit} />}
+    >
+      <Card>
+        <FormField
+          control={control}
+          name="inviteCode"
+          label={t('field.inviteCode')}
+          hint={t('field.inviteCodeHint')}
+          {...INPUT_PRESETS.inviteCode}
+        />
+      </Card>
+      <PersonalDetailsCard control={control}>
+        <FormField control={control} name="cpf" label="CPF" {...INPUT_PRESETS.cpf} />
+      </PersonalDetailsCard>
+      <Card title={t('sharing.title')}>
+        <FactList facts={SHARING_FACTS} />
+        <FormCheckbox control={control} name="acceptsSharing" label={t('sharing.accept')} />
+      </Card>
+      <DisclaimerCard control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { inviteRedemptionSchema } from '@entretempo/domain';
+import { useEffect, type ReactNode } from 'react';
+import { FactList, SHARING_FACTS } from '../../components/account/FactList';
+import { FormCheckbox, FormField } from '../../components/forms/FormField';
+import { INPUT_PRESETS } from '../../components/forms/inputPresets';
+import { SubmitButton } from '../../components/ui/ActionFeedback';
+import { Card } from '../../components/ui/Card';
+import { LiveScreen } from '../../components/ui/LiveScreen';
+import { Screen } from '../../components/ui/Screen';
+import { useTranslator } from '../../hooks/useTranslator';
+import { useActiveLink } from '../../hooks/useUser';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { formatInviteCode } from '../../i18n/masks';
+import type { PatientScreenProps } from '../../navigation/routes';
+import { callFunction } from '../../services/backend/callFunction';
+import { showToast } from '../../stores/toast';
+
+export function RedeemInviteScreen({ route, navigation }: PatientScreenProps<'Invite'>): ReactNode {
+  const { t } = useTranslator();
+  const link = useActiveLink();
+  const inviteCode = formatInviteCode(String(route.params?.code ?? ''));
+  const { control, status, submit } = useValidatedForm(
+    inviteRedemptionSchema,
+    { inviteCode, acceptsSharing: false },
+    async (values) => {
+      await callFunction('redeemInvite', values);
+      showToast(t('care.linked'));
+      navigation.popTo('Tabs', { screen: 'Home' });
+    },
+  );
+
+  // Sign-up has the same URL as this screen, so a patient who has just joined arrives here.
+  const hasNothingToRedeem =
+    Boolean(link.data) && [link.data?.invite_code, ''].includes(inviteCode);
+  useEffect(() => {
+    if (hasNothingToRedeem) navigation.popTo('Tabs', { screen: 'Home' });
+  }, [hasNothingToRedeem, navigation]);
+
+  if (link.data === undefined || hasNothingToRedeem)
+    return (
+      <LiveScreen title="Entretempo" source={link}>
+        {() => null}
+      </LiveScreen>
+    );
+  return (
+    <Screen
+      title={t('care.enterCode')}
+      hasBackButton
+      footer={<SubmitButton label={t('care.acceptInvite')} status={status} onPress={submit} />}
+    >
+      <Card>
+        <FormField
+          control={control}
+          name="inviteCode"
+          label={t('field.inviteCode')}
+          hint={t('field.inviteCodeHint')}
+          {...INPUT_PRESETS.inviteCode}
+        />
+      </Card>
+      <Card title={t('sharing.title')}>
+        <FactList facts={SHARING_FACTS} />
+        <FormCheckbox control={control} name="acceptsSharing" label={t('sharing.accept')} />
+      </Card>
+    </Screen>
+  );
+}

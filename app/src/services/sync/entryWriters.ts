@@ -1,0 +1,130 @@
+import {
+  applyNoteVersion,
+  CHECK_IN_GRACE_DAYS,
+  countDaysBetween,
+  getDeviceDate,
+  type ErrorCode,
+  type Instant,
+} from '@entretempo/domain';
+import type { WriteTransaction } from '../firestore/writes';
+import type { OutboxEntry } from './outboxRecord';
+
+export interface WriteContext {
+  transaction: WriteTransaction;
+  /** The caller's active link, read in the same transaction. */
+  activeLinkId: string | null;
+  /** The value to store as `received_at`. */
+  serverTime: Instant;
+  now: Instant;
+}
+
+/** Null when the server has the entry; otherwise the reason it does not. */
+type WriteResult = Promise<ErrorCode | null>;
+
+/** A record whose link ended while it was queued is stored without a link. */
+function getArrivalFields(
+  linkId: string | null,
+  context: WriteContext,
+): { link_id: string | null; received_at: Instant } {
+  return {
+    link_id: linkId === context.activeLinkId ? linkId : null,
+    received_at: context.serverTime,
+  };
+}
+
+async function writeCheckIn(
+  { id, payload }: OutboxEntry<'checkIn'>,
+  context: WriteContext,
+): WriteResult {
+  const stored = await context.transaction.read('checkIns', id);
+  if (stored?.updated_at === payload.updated_at) return null;
+  if (stored && stored.updated_at > payload.updated_at) return 'superseded';
+
+  const today = getDeviceDate({
+    instant: context.now,
+    utcOffsetMinutes: payload.utc_offset_minutes,
+  });
+  if (countDaysBetween(payload.date, today) > CHECK_IN_GRACE_DAYS[stored ? 'edit' : 'create'])
+    return 'too_late';
+
+  context.transaction.set('checkIns', id, {
+    ...payload,
+    ...getArrivalFields(payload.link_id, context),
+    created_at: (stored ?? payload).created_at,
+  });
+  return null;
+}
+
+async function writeGameSession(
+  { id, payload }: OutboxEntry<'gameSession'>,
+  context: WriteContext,
+): WriteResult {
+  const stored = await context.transaction.read('gameSessions', id);
+  if (!stored)
+    context.transaction.set('gameSessions', id, {
+      ...payload,
+      ...getArrivalFields(payload.link_id, context),
+    });
+  return null;
+}
+
+async function writeResponse(
+  { id, payload }: OutboxEntry<'response'>,
+  { transaction, serverTime }: WriteContext,
+): WriteResult {
+  const [stored, assignment] = await Promise.all([
+    transaction.read('responses', id),
+    transaction.read('assignments', id),
+  ]);
+  if (stored?.updated_at === payload.updated_at)
+    return stored.state === 'withheld' ? 'assignment_cancelled' : null;
+  if (stored && stored.state !== 'draft') return 'already_submitted';
+
+  if (payload.state === 'draft') {
+    if (stored && stored.updated_at > payload.updated_at) return 'superseded';
+    // Keeps the items that were answered only on another device.
+    transaction.set('responses', id, {
+      ...payload,
+      answers: { ...stored?.answers, ...payload.answers },
+      received_at: serverTime,
+    });
+    return null;
+  }
+
+  const isCancelled = assignment?.status === 'cancelled';
+  transaction.set('responses', id, {
+    ...payload,
+    state: isCancelled ? 'withheld' : 'submitted',
+    received_at: serverTime,
+  });
+  return isCancelled ? 'assignment_cancelled' : null;
+}
+
+async function writeNoteVersion(
+  { id, payload }: OutboxEntry<'noteVersion'>,
+  { transaction }: WriteContext,
+): WriteResult {
+  const [storedVersion, note] = await Promise.all([
+    transaction.read('noteVersions', id),
+    transaction.read('clinicalNotes', payload.note_id),
+  ]);
+  if (storedVersion) return null;
+  const updatedNote = applyNoteVersion(note, id, payload);
+  transaction.set('noteVersions', id, { ...payload, is_deleted: updatedNote.is_deleted });
+  transaction.set('clinicalNotes', payload.note_id, updatedNote);
+  return null;
+}
+
+/** Idempotent: an entry that the server already has is acknowledged without a write. */
+export function writeEntry(entry: OutboxEntry, context: WriteContext): WriteResult {
+  switch (entry.kind) {
+    case 'checkIn':
+      return writeCheckIn(entry, context);
+    case 'gameSession':
+      return writeGameSession(entry, context);
+    case 'response':
+      return writeResponse(entry, context);
+    case 'noteVersion':
+      return writeNoteVersion(entry, context);
+  }
+}
