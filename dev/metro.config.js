@@ -1,0 +1,3 @@
+import createMetroConfig from '../app/createMetroConfig.js';
+
+export default createMetroConfig(import.meta.dirname);
