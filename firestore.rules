@@ -71,6 +71,12 @@ service cloud.firestore {
       return value.matches('[0-9a-f-]{36}');
     }
 
+    // Rules have no loops, so a list is padded and then checked index by index.
+    function padToTwenty(values, filler) {
+      let padding = [filler, filler, filler, filler, filler];
+      return values.concat(padding).concat(padding).concat(padding).concat(padding);
+    }
+
     function isContact(data) {
       return isText(data.name, 1, 100) && data.phone.matches('[0-9]{10,11}');
     }
@@ -198,22 +204,23 @@ service cloud.firestore {
     // Activities
 
     match /templates/{templateId} {
-      // Rules evaluate at most 1,000 expressions, so one pattern checks an item's four fields.
+      // A request may evaluate at most 1,000 expressions, so one pattern checks a whole item.
+      // The 15 options are split 8 + 7 because RE2 limits nested repetition to 1,000.
       function isValidItem(item) {
-        return item.size() == 4
-          && [item.id, item.type, item.prompt].concat(item.options).join('\n')
-            .matches('[A-Za-z0-9-]{1,40}\n(text|scale|checklist)\n.{1,300}(\n.+){0,15}')
-          && !item.options.join('\n').matches('(?s).*[^\n]{121}.*');
+        return [item.size(), item.id, item.type, item.prompt, item.options.join('\n')].join('\n')
+          .matches('4\n[A-Za-z0-9-]{1,40}\n(text|scale|checklist)\n.{1,300}(\n.{0,120}){1,8}(\n.{0,120}){0,7}');
       }
 
-      // Rules have no loops.
-      function areFiveItemsValid(items, index) {
-        let count = items.size() - index;
-        return (count < 1 || isValidItem(items[index]))
-          && (count < 2 || isValidItem(items[index + 1]))
-          && (count < 3 || isValidItem(items[index + 2]))
-          && (count < 4 || isValidItem(items[index + 3]))
-          && (count < 5 || isValidItem(items[index + 4]));
+      function areValidItems(items) {
+        let padded = padToTwenty(items, items[0]);
+        return items.size() <= 20
+          && isValidItem(padded[0]) && isValidItem(padded[1]) && isValidItem(padded[2])
+          && isValidItem(padded[3]) && isValidItem(padded[4]) && isValidItem(padded[5])
+          && isValidItem(padded[6]) && isValidItem(padded[7]) && isValidItem(padded[8])
+          && isValidItem(padded[9]) && isValidItem(padded[10]) && isValidItem(padded[11])
+          && isValidItem(padded[12]) && isValidItem(padded[13]) && isValidItem(padded[14])
+          && isValidItem(padded[15]) && isValidItem(padded[16]) && isValidItem(padded[17])
+          && isValidItem(padded[18]) && isValidItem(padded[19]);
       }
 
       function isValidTemplate(data) {
@@ -222,11 +229,7 @@ service cloud.firestore {
           && isText(data.title, 1, 80)
           && isText(data.instructions, 0, 4000)
           && data.updated_at == request.time
-          && isInteger(data.items.size(), 1, 20)
-          && areFiveItemsValid(data.items, 0)
-          && areFiveItemsValid(data.items, 5)
-          && areFiveItemsValid(data.items, 10)
-          && areFiveItemsValid(data.items, 15);
+          && areValidItems(data.items);
       }
 
       allow read: if isUser(resource.data.psychologist_id);
@@ -241,35 +244,36 @@ service cloud.firestore {
     }
 
     match /responses/{assignmentId} {
-      function isValidAnswer(answer) {
+      function isValidAnswer(answer, scaleValues) {
         return answer is string ? answer.size() <= 4000
           : answer is list ? answer.join(',').matches('([0-9]{1,2},?){0,15}')
-          : answer is int ? answer >= 0 && answer <= 10
-          : answer == null;
+          : answer in scaleValues;
       }
 
-      function areFiveAnswersValid(answers, index) {
-        let count = answers.size() - index;
-        return (count < 1 || isValidAnswer(answers[index]))
-          && (count < 2 || isValidAnswer(answers[index + 1]))
-          && (count < 3 || isValidAnswer(answers[index + 2]))
-          && (count < 4 || isValidAnswer(answers[index + 3]))
-          && (count < 5 || isValidAnswer(answers[index + 4]));
+      function areValidAnswers(answers) {
+        let padded = padToTwenty(answers.values(), '');
+        let scaleValues = [null, 0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+        return answers.size() <= 20
+          && isValidAnswer(padded[0], scaleValues) && isValidAnswer(padded[1], scaleValues)
+          && isValidAnswer(padded[2], scaleValues) && isValidAnswer(padded[3], scaleValues)
+          && isValidAnswer(padded[4], scaleValues) && isValidAnswer(padded[5], scaleValues)
+          && isValidAnswer(padded[6], scaleValues) && isValidAnswer(padded[7], scaleValues)
+          && isValidAnswer(padded[8], scaleValues) && isValidAnswer(padded[9], scaleValues)
+          && isValidAnswer(padded[10], scaleValues) && isValidAnswer(padded[11], scaleValues)
+          && isValidAnswer(padded[12], scaleValues) && isValidAnswer(padded[13], scaleValues)
+          && isValidAnswer(padded[14], scaleValues) && isValidAnswer(padded[15], scaleValues)
+          && isValidAnswer(padded[16], scaleValues) && isValidAnswer(padded[17], scaleValues)
+          && isValidAnswer(padded[18], scaleValues) && isValidAnswer(padded[19], scaleValues);
       }
 
       function isValidResponse(data) {
         let assignment = getDocument('assignments', assignmentId);
-        let answers = data.answers.values();
         return hasExactly(data, ['patient_id', 'state', 'answers', 'utc_offset_minutes', 'updated_at', 'received_at'])
           && isOwnDeviceRecord(data)
           && assignment.patient_id == data.patient_id
           && data.state in ['draft', assignment.status == 'cancelled' ? 'withheld' : 'submitted']
           && data.updated_at < request.time + duration.value(1, 'd')
-          && answers.size() <= 20
-          && areFiveAnswersValid(answers, 0)
-          && areFiveAnswersValid(answers, 5)
-          && areFiveAnswersValid(answers, 10)
-          && areFiveAnswersValid(answers, 15);
+          && areValidAnswers(data.answers);
       }
 
       // A submission is final. It replaces any draft, while a draft replaces only an older one.

@@ -4,12 +4,15 @@ export default defineConfig({
   test: {
     root: import.meta.dirname,
     projects: [
+      { test: { name: 'release', include: ['release/*.test.ts'], testTimeout: 300_000 } },
       {
+        ssr: { resolve: { mainFields: ['module', 'main'] } },
         test: {
           name: 'unit',
           include: ['{domain,unit}/**/*.test.ts'],
           setupFiles: ['support/seedProperties.ts'],
           testTimeout: 60_000,
+          server: { deps: { inline: ['react-native-mask-text'] } },
         },
       },
       {

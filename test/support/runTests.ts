@@ -5,7 +5,7 @@ import { execa } from 'execa';
 import sirv from 'sirv';
 import { getPorts, LOOPBACK_HOST } from '../../dev/environment';
 import { DEV_DIRECTORY } from '../../dev/runner/emulatorProject';
-import { requireBackendPrerequisites, requireProgram } from '../../dev/runner/prerequisites';
+import { requireBackendPrerequisites, requireChromium } from '../../dev/runner/prerequisites';
 import { EXPO_ENVIRONMENT, startBackend } from '../../dev/runner/startBackend';
 import { SENTRY_DSN } from './crashReceiver';
 
@@ -49,12 +49,7 @@ async function runEmulatorSuites(backend) {
 }
 
 await requireBackendPrerequisites(ports);
-if (needsBrowser)
-  process.env.CHROMIUM_PATH ??= requireProgram('Chromium', [
-    'chromium',
-    'chromium-browser',
-    'google-chrome',
-  ]);
+if (needsBrowser) process.env.CHROMIUM_PATH = requireChromium();
 
 let backend;
 try {
