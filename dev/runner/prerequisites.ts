@@ -9,10 +9,17 @@ export function exitWithMessage(message: string): never {
 }
 
 /** Returns the path of the first of `commands` that is on the PATH. */
-export function requireProgram(description: string, commands: string[]): string {
+function requireProgram(description: string, commands: string[]): string {
   return (
     commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean) ??
     exitWithMessage(`${description} is required, but "${commands[0]}" is not on the PATH.`)
+  );
+}
+
+export function requireChromium(): string {
+  return (
+    process.env.CHROMIUM_PATH ??
+    requireProgram('Chromium', ['chromium', 'chromium-browser', 'google-chrome'])
   );
 }
 

@@ -90,8 +90,8 @@ export async function blockServices(page, services) {
 }
 
 /** Lets the next matching request reach the server, and drops its reply. */
-export function dropNextReply(page, urlPattern) {
-  return page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+export async function dropNextReply(page, urlPattern) {
+  await page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 }
 
 export async function runSchedules() {

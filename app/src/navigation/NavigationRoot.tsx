@@ -7,7 +7,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppearance } from '../hooks/useAppearance';
 
@@ -23,6 +23,9 @@ interface NavigationRootProps<Routes extends ParamListBase> {
   children: ReactNode;
 }
 
+/** The launch URL belongs to the first navigator. After sign-in or sign-out it is stale. */
+let isLaunchUrlConsumed = false;
+
 export function NavigationRoot<Routes extends ParamListBase>({
   paths,
   renderSidePanes,
@@ -32,11 +35,18 @@ export function NavigationRoot<Routes extends ParamListBase>({
   const container = useNavigationContainerRef<Routes>();
   const [route, setRoute] = useState<CurrentRoute>();
   const trackRoute = (): void => setRoute(container.getCurrentRoute() as CurrentRoute | undefined);
+  const [initialState] = useState(() =>
+    isLaunchUrlConsumed ? { routes: [{ name: String(paths?.initialRouteName) }] } : undefined,
+  );
+  useEffect(() => {
+    isLaunchUrlConsumed = true;
+  }, []);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
       ref={container}
+      initialState={initialState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       linking={{ prefixes: [createURL('/')], config: paths }}
       // A fixed title keeps names out of the browser history.

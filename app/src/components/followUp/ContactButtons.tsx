@@ -38,7 +38,7 @@ export function ContactButtons({
       {phone ? <CallButton label={formatPhone(phone)} phone={phone} /> : null}
       {contact && (
         <CallButton
-          label={`${t('care.emergencyContact')}: ${contact.name} · ${formatPhone(contact.phone)}`}
+          label={`${t('care.emergencyContact')}\n${contact.name} · ${formatPhone(contact.phone)}`}
           phone={contact.phone}
         />
       )}

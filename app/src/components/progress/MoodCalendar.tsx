@@ -42,7 +42,7 @@ export function MoodCalendar(): ReactNode {
           <View
             className={clsx(
               'h-7 w-7 rounded-full',
-              date <= today && 'border border-dashed border-outline',
+              date <= today ? 'border border-dashed border-outline' : 'bg-background',
             )}
           />
           {number}

@@ -112,18 +112,23 @@ export function TextField({
         </View>
         {trailing}
       </View>
-      <FieldError message={errorMessage} />
-      {!errorMessage && hint !== undefined && (
-        <Text variant="caption" tone="subtle">
-          {hint}
-        </Text>
-      )}
-      {showsCounter && (
-        <Text
-          variant="caption"
-          tone={excessCount > 0 ? 'alert' : 'subtle'}
-          className="text-right"
-        >{`${characterCount}/${characterLimit}`}</Text>
+      {Boolean(errorMessage || hint || showsCounter) && (
+        <View className="flex-row gap-3">
+          <View className="flex-1">
+            <FieldError message={errorMessage} />
+            {!errorMessage && hint !== undefined && (
+              <Text variant="caption" tone="subtle">
+                {hint}
+              </Text>
+            )}
+          </View>
+          {showsCounter && (
+            <Text
+              variant="caption"
+              tone={excessCount > 0 ? 'alert' : 'subtle'}
+            >{`${characterCount}/${characterLimit}`}</Text>
+          )}
+        </View>
       )}
     </View>
   );

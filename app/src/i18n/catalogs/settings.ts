@@ -33,7 +33,7 @@ export const settingsMessages = {
   'reminder.title': ['Daily reminder', 'Lembrete diário'],
   'reminder.description.patient': [
     'A discreet nudge to check in.',
-    'Um aviso discreto para o check-in.',
+    'Um aviso discreto, uma vez por dia.',
   ],
   'reminder.description.psychologist': [
     'A nudge to look at your patient list.',

@@ -29,9 +29,8 @@ export function RedeemInviteScreen({ route, navigation }: PatientScreenProps<'In
     },
   );
 
-  // Sign-up has the same URL as this screen, so a patient who has just joined arrives here.
-  const hasNothingToRedeem =
-    Boolean(link.data) && [link.data?.invite_code, ''].includes(inviteCode);
+  // Patients reopen the app from the e-mail whose code they have already used.
+  const hasNothingToRedeem = link.data?.invite_code === inviteCode;
   useEffect(() => {
     if (hasNothingToRedeem) navigation.popTo('Tabs', { screen: 'Home' });
   }, [hasNothingToRedeem, navigation]);
