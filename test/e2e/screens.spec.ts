@@ -57,7 +57,10 @@ async function performStep(page, step, variant) {
   if (step.startsWith('/')) return page.goto(step);
   const [role, label] = step.split(':');
   const name = MESSAGES[label]?.[variant.locale === 'en-US' ? 0 : 1] ?? label;
-  await page.getByRole(role, { name }).first().click();
+  const partialMatch = page.getByRole(role, { name }).first();
+  const exactMatch = page.getByRole(role, { name, exact: true }).first();
+  await partialMatch.waitFor();
+  await ((await exactMatch.isVisible()) ? exactMatch : partialMatch).click();
 }
 
 /** Runs in the page. Returns the visible text that extends past the viewport or its own box. */

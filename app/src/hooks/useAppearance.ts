@@ -6,6 +6,8 @@ export interface Appearance {
   /** For SVG and for props that take a colour. Views use the Tailwind tokens. */
   colors: Colors;
   isWide: boolean;
+  /** A small phone, or large text on any phone. */
+  isNarrow: boolean;
   reducesMotion: boolean;
 }
 
@@ -13,6 +15,7 @@ export const AppearanceContext = createContext<Appearance>({
   scheme: 'light',
   colors: PALETTES.light,
   isWide: false,
+  isNarrow: false,
   reducesMotion: false,
 });
 

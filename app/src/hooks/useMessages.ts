@@ -39,6 +39,7 @@ export interface Thread {
   messages: ThreadMessage[];
   send(kind: MessageKind, text: string): void;
   resend(message: ThreadMessage): void;
+  discard(message: ThreadMessage): void;
 }
 
 /** Returns the patient's latest unread messages, newest first. */
@@ -49,6 +50,13 @@ export function useUnreadMessages(): Stored<Message>[] {
       active_link_id ? { ...selectUnreadMessages(active_link_id, id), limit: UNREAD_LIMIT } : null,
     ).data ?? []
   );
+}
+
+function removeUnconfirmed(draftKey: string, messages: { id: string }[]): void {
+  const stored = readDraft<UnconfirmedMessage[]>(draftKey) ?? [];
+  const remaining = stored.filter((draft) => !messages.some(({ id }) => id === draft.id));
+  if (remaining.length < stored.length)
+    writeDraft(draftKey, remaining.length > 0 ? remaining : undefined);
 }
 
 /** A message stays on the device, under a fixed id, until the listener delivers it back. */
@@ -63,11 +71,7 @@ export function useThread(link: Stored<CareLink>): Thread {
   const unconfirmed = (storedDrafts ?? []).filter(
     (draft) => !confirmed.some((message) => message.id === draft.id),
   );
-  useEffect(() => {
-    const hasConfirmedDrafts =
-      storedDrafts === readDraft(draftKey) && unconfirmed.length < (storedDrafts?.length ?? 0);
-    if (hasConfirmedDrafts) writeDraft(draftKey, unconfirmed.length > 0 ? unconfirmed : undefined);
-  });
+  useEffect(() => removeUnconfirmed(draftKey, pages.data ?? []), [draftKey, pages.data]);
 
   function deliverMessage({ id, kind, body }: UnconfirmedMessage): void {
     const reportDelivery = (delivery: ThreadMessage['delivery']): void =>
@@ -109,5 +113,6 @@ export function useThread(link: Stored<CareLink>): Thread {
       deliverMessage(message);
     },
     resend: deliverMessage,
+    discard: (message) => removeUnconfirmed(draftKey, [message]),
   };
 }

@@ -102,7 +102,7 @@ function SidePanes({ route }: { route: CurrentRoute }): ReactNode {
         }
       />
       {ListPane && (
-        <View className="w-[30%] min-w-80 max-w-[420px] border-r border-border">
+        <View className="w-[30%] min-w-[372px] max-w-[420px] border-r border-border">
           <ListPane selectedLinkId={route.params?.linkId} />
         </View>
       )}

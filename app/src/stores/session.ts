@@ -8,6 +8,7 @@ import {
   eraseUserStorage,
   openUserStorage,
   pruneServerCopies,
+  type UserStorage,
 } from '../services/storage/userStorage';
 import { useDeviceStore } from './device';
 import { loadDrafts } from './drafts';
@@ -39,8 +40,7 @@ async function closeSession(): Promise<void> {
   await loadDrafts(null);
 }
 
-async function openSession(userId: string): Promise<void> {
-  const storage = await openUserStorage(userId);
+async function openSession(userId: string, storage: UserStorage | null): Promise<void> {
   resetLiveData(storage?.cache ?? null);
   await Promise.all([
     loadDrafts(storage?.drafts ?? null),
@@ -64,8 +64,15 @@ export function switchSession(userId: string | null): Promise<void> {
   async function performSwitch(): Promise<void> {
     await closeSession();
     await pruneServerCopies(userId).catch(reportCrash);
-    if (userId) await openSession(userId);
-    else await getServices().pushGateway?.cancelLocal().catch(reportCrash);
+    if (!userId) return getServices().pushGateway?.cancelLocal().catch(reportCrash);
+    try {
+      await openSession(userId, await openUserStorage(userId));
+    } catch (error) {
+      // Unreadable storage is left untouched, and the app works online without it.
+      reportCrash(error);
+      await closeSession();
+      await openSession(userId, null);
+    }
   }
   lastSwitch = lastSwitch.then(performSwitch, performSwitch);
   return lastSwitch;

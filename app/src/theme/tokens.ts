@@ -21,6 +21,7 @@ export const TINT_CLASSES: Record<Tone, string> = {
 };
 
 export const CARD_SHADOW = { boxShadow: '0 4px 14px rgba(10, 22, 40, 0.05)' };
+export const NARROW_BREAKPOINT = 360;
 export const WIDE_BREAKPOINT = 1000;
 
 export function getMoodColor(colors: Colors, mood: Mood): string {

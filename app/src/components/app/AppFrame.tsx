@@ -11,7 +11,7 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { AppearanceContext, type Appearance } from '../../hooks/useAppearance';
 import { useTranslator } from '../../hooks/useTranslator';
 import { usePreferences } from '../../stores/preferences';
-import { PALETTES, WIDE_BREAKPOINT } from '../../theme/tokens';
+import { NARROW_BREAKPOINT, PALETTES, WIDE_BREAKPOINT } from '../../theme/tokens';
 import { KeyboardProvider } from '../ui/keyboard';
 import { ThemeScope } from '../ui/ThemeScope';
 import { ToastHost } from './ToastHost';
@@ -20,7 +20,9 @@ function useSystemAppearance(): Appearance {
   const theme = usePreferences((preferences) => preferences.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
-  const isWide = useWindowDimensions().width >= WIDE_BREAKPOINT;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= WIDE_BREAKPOINT;
+  const isNarrow = width / fontScale < NARROW_BREAKPOINT;
   const [reducesMotion, setReducesMotion] = useState(false);
 
   useEffect(() => {
@@ -33,8 +35,8 @@ function useSystemAppearance(): Appearance {
   }, []);
 
   return useMemo(
-    () => ({ scheme, colors: PALETTES[scheme], isWide, reducesMotion }),
-    [scheme, isWide, reducesMotion],
+    () => ({ scheme, colors: PALETTES[scheme], isWide, isNarrow, reducesMotion }),
+    [scheme, isWide, isNarrow, reducesMotion],
   );
 }
 

@@ -22,7 +22,7 @@ import { SyncNotices } from '../sync/SyncNotices';
 import { Button } from '../ui/Button';
 import { SectionTitle } from '../ui/Card';
 import { NoMatches } from '../ui/EmptyState';
-import { Header } from '../ui/Header';
+import { Header, HeaderAction } from '../ui/Header';
 import { LIST_PROPS, ListCell } from '../ui/list';
 import { LiveContent } from '../ui/LiveContent';
 import { SearchField } from '../ui/SearchField';
@@ -109,11 +109,9 @@ export function Dashboard({ selectedLinkId }: { selectedLinkId?: string }): Reac
         title={t('tab.Patients')}
         subtitle={useStatusLine()}
         actions={
-          <Button
+          <HeaderAction
             label={t('invite.title')}
             icon="user-plus"
-            size="small"
-            variant="headerPrimary"
             onPress={() => navigation.navigate('InvitePatient')}
           />
         }

@@ -1,23 +1,29 @@
-import {
-  getLaterDate,
-  isAlertReason,
-  needsReview,
-  type Stored,
-  type Summary,
-} from '@entretempo/domain';
+import { getLaterDate, needsReview, type Stored, type Summary } from '@entretempo/domain';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAppearance } from '../../hooks/useAppearance';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeReason, formatAverageMood, formatPercentage } from '../../i18n/descriptions';
 import { usePsychologistNavigation } from '../../navigation/routes';
 import { useToday } from '../../stores/device';
 import { MoodStrip } from '../charts/MoodStrip';
+import { getReasonStyle } from '../followUp/reasonStyles';
 import { Avatar } from '../ui/Avatar';
 import { Badge, BadgeRow, CountBadge } from '../ui/Badge';
 import { TouchableCard } from '../ui/Card';
 import { Figure, FigureRow } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
+
+function UnreadMark({ count }: { count: number }): ReactNode {
+  const { t } = useTranslator();
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name="message-circle" tone="primary" />
+      <CountBadge count={count} label={t('thread.unreadCount', { count })} />
+    </View>
+  );
+}
 
 export const PatientRow = memo(function PatientRow({
   summary,
@@ -31,7 +37,26 @@ export const PatientRow = memo(function PatientRow({
   const navigation = usePsychologistNavigation();
   const today = getLaterDate(useToday(), summary.as_of);
   const { adherence, averageMood, lastCheckIn } = summary.indicators;
-  const unreadCount = summary.unread_count;
+
+  const badges = summary.episodes.map(({ reason }) => (
+    <Badge
+      key={reason}
+      {...getReasonStyle(reason)}
+      label={describeReason(reason, 'short', summary, translator)}
+    />
+  ));
+  if (badges.length > 0 && !needsReview(summary))
+    badges.push(<Badge key="reviewed" tone="subtle" icon="check" label={t('review.reviewed')} />);
+  if (summary.as_of < today)
+    badges.push(
+      <Badge
+        key="stale"
+        tone="subtle"
+        icon="clock"
+        label={t('dashboard.figuresFrom', { date: formatDate(summary.as_of) })}
+      />,
+    );
+  const badgeCountUnderName = useAppearance().isNarrow ? 0 : 1;
 
   return (
     <TouchableCard
@@ -43,40 +68,18 @@ export const PatientRow = memo(function PatientRow({
         leading={<Avatar name={summary.patient_name} />}
         title={summary.patient_name}
         trailing={
-          unreadCount > 0 ? (
-            <View className="flex-row items-center gap-1">
-              <Icon name="message-circle" tone="primary" />
-              <CountBadge
-                count={unreadCount}
-                label={t('thread.unreadCount', { count: unreadCount })}
-              />
-            </View>
+          summary.unread_count > 0 ? (
+            <UnreadMark count={summary.unread_count} />
           ) : (
             <Icon name="chevron-right" />
           )
         }
       >
-        <BadgeRow>
-          {summary.episodes.map(({ reason }) => (
-            <Badge
-              key={reason}
-              tone={isAlertReason(reason) ? 'alert' : 'watch'}
-              icon={isAlertReason(reason) ? 'alert-triangle' : 'trending-down'}
-              label={describeReason(reason, 'short', summary, translator)}
-            />
-          ))}
-          {summary.episodes.length > 0 && !needsReview(summary) && (
-            <Badge tone="subtle" icon="check" label={t('review.reviewed')} />
-          )}
-          {summary.as_of < today && (
-            <Badge
-              tone="subtle"
-              icon="clock"
-              label={t('dashboard.figuresFrom', { date: formatDate(summary.as_of) })}
-            />
-          )}
-        </BadgeRow>
+        <BadgeRow>{badges.slice(0, badgeCountUnderName)}</BadgeRow>
       </Row>
+      {badges.length > badgeCountUnderName && (
+        <BadgeRow>{badges.slice(badgeCountUnderName)}</BadgeRow>
+      )}
       <FigureRow>
         <Figure size="small" label={t('adherence.title')} value={formatPercentage(adherence)} />
         <Figure

@@ -17,6 +17,7 @@ import { BadgeRow } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { getReasonStyle } from './reasonStyles';
 
 export function AlertBanner({
   summary,
@@ -43,26 +44,24 @@ export function AlertBanner({
       )}
     >
       <View className="shrink grow basis-[12rem] gap-2">
-        {summary.episodes.map(({ id, reason, opened_on }) => (
-          <View key={id} className="flex-row gap-2.5">
-            <Icon
-              name={isAlertReason(reason) ? 'alert-triangle' : 'trending-down'}
-              tone={tone}
-              size={18}
-            />
-            <View className="flex-1">
-              <Text variant="small" weight="bold" tone={tone}>
-                {isAlertReason(reason)
-                  ? t('alert.since', {
-                      reason: t(`reason.${reason}.name`),
-                      date: formatDate(opened_on),
-                    })
-                  : t(`reason.${reason}.name`)}
-              </Text>
-              <Text variant="caption">{describeReason(reason, 'long', summary, translator)}</Text>
+        <View className="flex-row flex-wrap gap-2">
+          {summary.episodes.map(({ id, reason, opened_on }) => (
+            <View key={id} className="shrink grow basis-[15rem] flex-row gap-2.5">
+              <Icon name={getReasonStyle(reason).icon} tone={tone} size={18} />
+              <View className="flex-1">
+                <Text variant="small" weight="bold" tone={tone}>
+                  {isAlertReason(reason)
+                    ? t('alert.since', {
+                        reason: t(`reason.${reason}.name`),
+                        date: formatDate(opened_on),
+                      })
+                    : t(`reason.${reason}.name`)}
+                </Text>
+                <Text variant="caption">{describeReason(reason, 'long', summary, translator)}</Text>
+              </View>
             </View>
-          </View>
-        ))}
+          ))}
+        </View>
         {review && (
           <Text variant="caption" weight="bold">
             {joinDetails([

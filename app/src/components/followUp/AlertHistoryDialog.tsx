@@ -1,4 +1,4 @@
-import { isAlertReason, selectAlerts } from '@entretempo/domain';
+import { selectAlerts } from '@entretempo/domain';
 import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -9,6 +9,7 @@ import { IconTile } from '../ui/Icon';
 import { LiveContent, LoadMore } from '../ui/LiveContent';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { getReasonStyle } from './reasonStyles';
 
 const PAGE_SIZE = 15;
 
@@ -36,11 +37,7 @@ export function AlertHistoryDialog({
               <Row
                 key={id}
                 leading={
-                  isAlertReason(reason) ? (
-                    <IconTile name="alert-triangle" tone="alert" />
-                  ) : (
-                    <IconTile name="trending-down" tone="watch" />
-                  )
+                  <IconTile name={getReasonStyle(reason).icon} tone={getReasonStyle(reason).tone} />
                 }
                 title={t(`reason.${reason}.name`)}
                 subtitle={`${formatDate(opened_on, 'full')} – ${closed_on ? formatDate(closed_on, 'full') : t('alert.ongoing')}`}

@@ -3,7 +3,6 @@ import {
   BRIEF_MAXIMUM_DAYS,
   buildCheckInId,
   computeSessionBrief,
-  isAlertReason,
   selectAlertsSince,
   selectLatestSessionNote,
   type DatedMood,
@@ -26,6 +25,7 @@ import { Card } from '../ui/Card';
 import { Figure, FigureRow } from '../ui/Figure';
 import { LiveContent } from '../ui/LiveContent';
 import { Text } from '../ui/Text';
+import { getReasonStyle } from './reasonStyles';
 
 interface BriefProps {
   summary: Stored<Summary>;
@@ -87,7 +87,7 @@ function RaisedAlerts({ linkId, since }: { linkId: string; since: LocalDate }): 
       {alerts.map(({ id, reason, opened_on }) => (
         <Badge
           key={id}
-          tone={isAlertReason(reason) ? 'alert' : 'watch'}
+          tone={getReasonStyle(reason).tone}
           label={`${t(`reason.${reason}.name`)} · ${formatDate(opened_on)}`}
         />
       ))}
@@ -115,7 +115,7 @@ function BriefCard({
     : t('brief.lastDays', { days: brief.isTruncated ? BRIEF_MAXIMUM_DAYS : BRIEF_DEFAULT_DAYS });
 
   return (
-    <Card title={title} className="grow">
+    <Card title={title}>
       <FigureRow>
         <Figure
           label={

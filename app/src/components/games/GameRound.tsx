@@ -22,6 +22,7 @@ export function GameRound({ title, board: Board, onFinish }: GameRoundProps): Re
     <Screen
       title={title}
       hasBackButton
+      isCondensed
       actions={
         <Button
           label={t('game.pause')}

@@ -5,6 +5,7 @@ import type { ThreadMessage } from '../../hooks/useMessages';
 import { useTranslator } from '../../hooks/useTranslator';
 import { joinDetails } from '../../i18n/descriptions';
 import { Button } from '../ui/Button';
+import { ConfirmButton } from '../ui/ConfirmDialog';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -12,11 +13,13 @@ interface MessageBubbleProps {
   message: ThreadMessage;
   /** Undefined in a read-only thread. */
   onRetry: (() => void) | undefined;
+  onDiscard(): void;
 }
 
 export function MessageBubble({
   message: { kind, body, created_at, isOwn, delivery },
   onRetry,
+  onDiscard,
 }: MessageBubbleProps): ReactNode {
   const { t, formatClockTime } = useTranslator();
   const isEncouragement = kind === 'encouragement';
@@ -51,14 +54,24 @@ export function MessageBubble({
       <Text variant="caption" tone={delivery === 'failed' ? 'alert' : 'subtle'} className="px-1">
         {joinDetails([formatClockTime(created_at), isOwn && t(`delivery.${delivery}`)])}
       </Text>
-      {delivery === 'failed' && onRetry && (
-        <Button
-          label={t('common.retry')}
-          icon="refresh-cw"
-          variant="soft"
-          size="small"
-          onPress={onRetry}
-        />
+      {delivery === 'failed' && (
+        <View className="flex-row flex-wrap justify-end">
+          <ConfirmButton
+            label={t('common.discard')}
+            title={t('sync.discardTitle')}
+            body={t('sync.discardBody')}
+            onConfirm={onDiscard}
+          />
+          {onRetry && (
+            <Button
+              label={t('common.retry')}
+              icon="refresh-cw"
+              variant="soft"
+              size="small"
+              onPress={onRetry}
+            />
+          )}
+        </View>
       )}
     </View>
   );

@@ -19,7 +19,7 @@ const CHAT_SCROLLING = {
 };
 
 export function MessageList({
-  thread: { pages, messages, resend },
+  thread: { pages, messages, resend, discard },
   isReadOnly,
 }: {
   thread: Thread;
@@ -51,7 +51,11 @@ export function MessageList({
             <Badge tone="subtle" label={formatDay(date, today)} />
           </View>
         )}
-        <MessageBubble message={item} onRetry={isReadOnly ? undefined : () => resend(item)} />
+        <MessageBubble
+          message={item}
+          onDiscard={() => discard(item)}
+          onRetry={isReadOnly ? undefined : () => resend(item)}
+        />
       </View>
     );
   }

@@ -34,6 +34,7 @@ export function ThreadView({ link, isTab = false, actions }: ThreadViewProps): R
         title={otherName ?? t('common.deletedUser')}
         subtitle={t('thread.notEmergency')}
         hasBackButton={!isTab}
+        isCondensed
         actions={actions}
         column="wide"
       />

@@ -4,6 +4,7 @@ import {
   LIMITS,
   pickNoteContent,
   type ClinicalNote,
+  type LocalDate,
   type NoteContent,
   type Stored,
 } from '@entretempo/domain';
@@ -34,6 +35,7 @@ import { TextField } from '../ui/TextField';
 export interface NoteDraft {
   target: NoteTarget;
   content: NoteContent;
+  changedOn?: LocalDate;
 }
 
 export function createEditDraft(note: Stored<ClinicalNote>): NoteDraft {
@@ -54,7 +56,12 @@ export function NoteComposer({ linkId, draftKey, label, autoFocus }: NoteCompose
   const scope = useNoteScope(linkId);
   const draft = useDraft<NoteDraft>(draftKey);
   const [error, setError] = useState<string>();
-  const content = draft.value?.content ?? {
+  // A blank draft from an earlier day must not lend its date to today's note.
+  const isAbandoned =
+    draft.value?.content.body === '' &&
+    draft.value.target.parentIds.length === 0 &&
+    draft.value.changedOn !== today;
+  const content = (isAbandoned ? undefined : draft.value?.content) ?? {
     kind: 'session',
     date: today,
     body: '',
@@ -68,6 +75,7 @@ export function NoteComposer({ linkId, draftKey, label, autoFocus }: NoteCompose
     draft.write({
       target: reviseNoteTarget(draft.value?.target ?? createNoteTarget()),
       content: { ...content, ...changes },
+      changedOn: today,
     });
   }
 

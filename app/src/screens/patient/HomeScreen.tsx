@@ -59,8 +59,8 @@ export function HomeScreen(): ReactNode {
   const user = useUser();
   const today = useToday();
   const greetingKey = useDeviceStore((device) => getGreetingKey(new Date(device.now).getHours()));
-  const [latestEntry] = useRecentCheckIns().entries;
-  const todayMood = latestEntry?.date === today ? latestEntry.mood : null;
+  const { server, entries } = useRecentCheckIns();
+  const todayMood = entries.find((entry) => entry.date === today)?.mood ?? null;
   const isDifficultDay = todayMood !== null && todayMood <= LOW_MOOD_THRESHOLD;
 
   return (
@@ -82,7 +82,7 @@ export function HomeScreen(): ReactNode {
       <TodayCard />
       <SyncNotices />
       <BlockedReminderBanner />
-      {latestEntry && !isDifficultDay && <AchievementCelebration />}
+      {server.data !== undefined && !isDifficultDay && <AchievementCelebration />}
       {todayMood !== null && !isDifficultDay && <ReminderOffer />}
       {user.active_link_id ? (
         <PendingActivities />

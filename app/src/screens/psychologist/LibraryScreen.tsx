@@ -2,9 +2,9 @@ import { createTextMatcher, type ActivityContent } from '@entretempo/domain';
 import { useState, type ReactNode } from 'react';
 import { ItemCountBadges, TemplateCard } from '../../components/activities/TemplateCard';
 import { SyncNotices } from '../../components/sync/SyncNotices';
-import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Card';
 import { EmptyState, NoMatches } from '../../components/ui/EmptyState';
+import { HeaderAction } from '../../components/ui/Header';
 import { IconTile } from '../../components/ui/Icon';
 import { LiveContent } from '../../components/ui/LiveContent';
 import { RowCard } from '../../components/ui/Row';
@@ -33,11 +33,9 @@ export function LibraryScreen(): ReactNode {
       title={t('tab.Library')}
       subtitle={t('library.subtitle')}
       actions={
-        <Button
+        <HeaderAction
           label={t('library.create')}
           icon="plus"
-          size="small"
-          variant="headerPrimary"
           onPress={() => navigation.navigate('Template')}
         />
       }

@@ -80,6 +80,7 @@ function CheckInCard({ checkIn }: { checkIn: CheckIn }): ReactNode {
 function PatientDetail({ summary }: { summary: Stored<Summary> }): ReactNode {
   const translator = useTranslator();
   const { t } = translator;
+  const navigation = usePsychologistNavigation();
   const { isWide } = useAppearance();
   const { bottom } = useSafeAreaInsets();
   const [tab, setTab] = useState<(typeof TABS)[number]>('checkIns');
@@ -97,6 +98,15 @@ function PatientDetail({ summary }: { summary: Stored<Summary> }): ReactNode {
   const actions = (
     <>
       <MessageButton linkId={linkId} />
+      {isWide && summary.status === 'active' && (
+        <Button
+          label={t('assign.title')}
+          icon="send"
+          variant="header"
+          size="small"
+          onPress={() => navigation.navigate('Assign', { linkId })}
+        />
+      )}
       <Button
         label={t('note.new')}
         icon="edit"

@@ -16,7 +16,7 @@ function OpenPatientButton({ linkId }: { linkId: string }): ReactNode {
       label={t('thread.openPatient')}
       icon="user"
       variant="header"
-      size="small"
+      size="icon"
       onPress={() => navigation.navigate('Patient', { linkId }, { pop: true })}
     />
   );

@@ -17,7 +17,11 @@ let openedDatabase: Promise<SqlDatabase | null> | undefined;
 function getDeviceDatabase(): Promise<SqlDatabase | null> {
   openedDatabase ??= openDatabaseFile('entretempo.db')
     .then(prepareDatabase)
-    .catch(() => null);
+    .catch(() => {
+      // The other tab may be closed by the time that sign-out has to erase the file.
+      openedDatabase = undefined;
+      return null;
+    });
   return openedDatabase;
 }
 
