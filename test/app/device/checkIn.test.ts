@@ -1,0 +1,86 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { listDocuments } from '../standIns/firestore';
+import { setConnected } from '../standIns/netInfo';
+import { adjustSlider, pressButton, pressControl, t } from '../support/interactions';
+import { launchApp } from '../support/launchApp';
+import { PATIENT, TODAY } from '../support/practice';
+
+function findTodayCheckIn() {
+  return listDocuments('checkIns').find((checkIn) => checkIn.date === TODAY);
+}
+
+beforeEach(() => launchApp(PATIENT));
+
+test('two taps from Home save a check-in', async () => {
+  await pressControl('radio', t('mood.4'));
+  await pressButton(t('checkIn.save'));
+  expect(screen.getByText('Hoje, 15:00 · Bem')).toBeVisible();
+  expect(findTodayCheckIn()).toMatchObject({
+    patient_id: PATIENT.id,
+    mood: 4,
+    utc_offset_minutes: -180,
+  });
+});
+
+test('a check-in saved offline is sent when the connection returns', async () => {
+  await act(async () => setConnected(false));
+  await pressControl('radio', t('mood.4'));
+  await pressButton(t('checkIn.save'));
+  expect(findTodayCheckIn()).toBeUndefined();
+
+  await act(async () => setConnected(true));
+  expect(findTodayCheckIn()).toMatchObject({ mood: 4 });
+});
+
+describe('the crisis notice of mood 1', () => {
+  beforeEach(async () => {
+    await act(async () => setConnected(false));
+    await pressControl('radio', t('mood.1'));
+  });
+
+  test.each([
+    ['Ligar CVV 188', 'tel:188'],
+    ['Ligar SAMU 192', 'tel:192'],
+  ])('"%s" opens %s, offline too', async (label, url) => {
+    await pressButton(label);
+    expect(Linking.openURL).toHaveBeenCalledWith(url);
+  });
+
+  test('shows the number on a device that cannot call', async () => {
+    Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL: tel:188'));
+    await pressButton(t('crisis.callCvv'));
+    expect(screen.getByText(t('common.cannotCall', { phone: '188' }))).toBeVisible();
+  });
+});
+
+describe('the intensity slider', () => {
+  const label = t('checkIn.intensity');
+
+  async function incrementSlider(stepCount) {
+    for (let step = 0; step < stepCount; step += 1) await adjustSlider(label, 'increment');
+  }
+
+  beforeEach(() => pressControl('radio', t('mood.4')));
+
+  test('reports that it has no value before the first action', async () => {
+    expect(screen.getByLabelText(label)).toHaveAccessibilityValue({ text: t('scale.unset') });
+  });
+
+  test('chooses 0 on the first increment', async () => {
+    await incrementSlider(1);
+    expect(screen.getByLabelText(label)).toHaveAccessibilityValue({ now: 0, text: '0 de 10' });
+  });
+
+  test('stops at 10', async () => {
+    await incrementSlider(12);
+    expect(screen.getByLabelText(label)).toHaveAccessibilityValue({ now: 10 });
+  });
+
+  test('saves the value that the accessibility actions chose', async () => {
+    await incrementSlider(4);
+    await adjustSlider(label, 'decrement');
+    await pressButton(t('checkIn.save'));
+    expect(findTodayCheckIn()).toMatchObject({ intensity: 2 });
+  });
+});
