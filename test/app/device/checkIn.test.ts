@@ -1,10 +1,23 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { State, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { listDocuments } from '../standIns/firestore';
 import { setConnected } from '../standIns/netInfo';
 import { adjustSlider, pressButton, pressControl, t } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { PATIENT, TODAY } from '../support/practice';
+
+// The gestures have no test id, so these spies expose them.
+jest.mock('react-native-gesture-handler', () => {
+  const actual = jest.requireActual('react-native-gesture-handler');
+  return {
+    // A spread would read every lazy export, and some of them warn.
+    __proto__: actual,
+    usePanGesture: jest.fn(actual.usePanGesture),
+    useTapGesture: jest.fn(actual.useTapGesture),
+  };
+});
 
 function findTodayCheckIn() {
   return listDocuments('checkIns').find((checkIn) => checkIn.date === TODAY);
@@ -70,6 +83,25 @@ describe('the intensity slider', () => {
   test('chooses 0 on the first increment', async () => {
     await incrementSlider(1);
     expect(screen.getByLabelText(label)).toHaveAccessibilityValue({ now: 0, text: '0 de 10' });
+  });
+
+  test.each([
+    ['tap', useTapGesture],
+    ['drag', usePanGesture],
+  ])('takes the value under a %s', async (_name, useGesture) => {
+    // The track is 300 points long and starts 14 points from the edge.
+    await fireEvent(screen.getByLabelText(label), 'layout', {
+      nativeEvent: { layout: { width: 328 } },
+    });
+    const gesture = useGesture.mock.results.at(-1).value;
+    await act(async () =>
+      fireGestureHandler(gesture, [
+        { state: State.BEGAN, x: 224 },
+        { state: State.ACTIVE, x: 224 },
+        { state: State.END, x: 224 },
+      ]),
+    );
+    expect(screen.getByLabelText(label)).toHaveAccessibilityValue({ now: 7 });
   });
 
   test('stops at 10', async () => {
