@@ -16,6 +16,12 @@ const config: ExpoConfig = {
     package: applicationId,
     // The device database holds health data, and its key cannot be restored on another device.
     allowBackup: false,
+    // Expo's template requests these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_COLOR },
   },
   web: {
@@ -32,7 +38,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     // Uploads source maps during store builds.
     ...(env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],

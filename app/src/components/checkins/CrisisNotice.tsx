@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLiveAnnouncement } from '../../hooks/useLiveAnnouncement';
 import { useTranslator } from '../../hooks/useTranslator';
 import { CallButton } from '../ui/CallButton';
 import { Text } from '../ui/Text';
@@ -7,6 +8,7 @@ import { Text } from '../ui/Text';
 /** Static content, so that it appears at once and offline. */
 export function CrisisNotice(): ReactNode {
   const { t } = useTranslator();
+  useLiveAnnouncement(`${t('crisis.title')}. ${t('crisis.body')}`);
   return (
     <View role="alert" aria-live="polite" className="gap-2 rounded-card bg-alert-tint p-4">
       <Text variant="strong" tone="alert">

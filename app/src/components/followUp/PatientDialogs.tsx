@@ -1,17 +1,20 @@
 import type { Stored, Summary } from '@entretempo/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { useTranslator } from '../../hooks/useTranslator';
 import { usePsychologistNavigation } from '../../navigation/routes';
 import { callFunction } from '../../services/backend/callFunction';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { SubmitButton } from '../ui/ActionFeedback';
+import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { MenuRow } from '../ui/Row';
+import { Text } from '../ui/Text';
 import { AdherenceDialog } from './AdherenceDialog';
 import { AlertHistoryDialog } from './AlertHistoryDialog';
 import { ContactButtons } from './ContactButtons';
 import { ReviewDialog } from './ReviewDialog';
 
-export type PatientDialog = 'menu' | 'review' | 'adherence' | 'alertHistory' | 'archive';
+export type PatientDialog = 'menu' | 'review' | 'adherence' | 'alertHistory';
 
 interface PatientDialogsProps {
   summary: Stored<Summary>;
@@ -23,10 +26,38 @@ function PatientMenu({ summary, onChange }: Omit<PatientDialogsProps, 'dialog'>)
   const { t } = useTranslator();
   const navigation = usePsychologistNavigation();
   const isActive = summary.status === 'active';
+  const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
+  const archival = useAction(async () => {
+    await callFunction('archiveLink', { linkId: summary.id });
+    onChange(null);
+  });
 
   function openScreen(name: 'Assign' | 'Report'): void {
     onChange(null);
     navigation.navigate(name, { linkId: summary.id });
+  }
+
+  // Both steps share one modal: iOS can refuse to present one while another is being dismissed.
+  if (isConfirmingArchive) {
+    return (
+      <Dialog
+        title={t('archive.confirmTitle', { name: summary.patient_name })}
+        onClose={() => onChange(null)}
+        footer={
+          <>
+            <SubmitButton
+              label={t('archive.action')}
+              variant="danger"
+              status={archival}
+              onPress={archival.run}
+            />
+            <Button label={t('common.notNow')} variant="ghost" onPress={() => onChange(null)} />
+          </>
+        }
+      >
+        <Text>{t('archive.confirmBody')}</Text>
+      </Dialog>
+    );
   }
 
   return (
@@ -41,7 +72,7 @@ function PatientMenu({ summary, onChange }: Omit<PatientDialogsProps, 'dialog'>)
           icon="archive"
           tone="alert"
           title={t('archive.action')}
-          onPress={() => onChange('archive')}
+          onPress={() => setIsConfirmingArchive(true)}
         />
       )}
     </Dialog>
@@ -50,7 +81,6 @@ function PatientMenu({ summary, onChange }: Omit<PatientDialogsProps, 'dialog'>)
 
 /** At most one is open, because iOS cannot present sibling modals. */
 export function PatientDialogs({ summary, dialog, onChange }: PatientDialogsProps): ReactNode {
-  const { t } = useTranslator();
   const closeDialog = (): void => onChange(null);
 
   switch (dialog) {
@@ -62,15 +92,5 @@ export function PatientDialogs({ summary, dialog, onChange }: PatientDialogsProp
       return <AdherenceDialog summary={summary} onClose={closeDialog} />;
     case 'alertHistory':
       return <AlertHistoryDialog linkId={summary.id} onClose={closeDialog} />;
-    case 'archive':
-      return (
-        <ConfirmDialog
-          label={t('archive.action')}
-          title={t('archive.confirmTitle', { name: summary.patient_name })}
-          body={t('archive.confirmBody')}
-          onConfirm={() => callFunction('archiveLink', { linkId: summary.id })}
-          onClose={closeDialog}
-        />
-      );
   }
 }

@@ -78,7 +78,8 @@ export function ReminderCard(): ReactNode {
         subtitle={t(`reminder.description.${role}`)}
         trailing={
           <Switch
-            aria-label={t('reminder.title')}
+            // The native Switch ignores `aria-label`.
+            accessibilityLabel={t('reminder.title')}
             value={update.isBusy ? lastRequest.isEnabled : reminder.isEnabled}
             trackColor={{ true: colors.primary, false: colors.outline }}
             thumbColor={colors['on-header']}

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLiveAnnouncement } from '../../hooks/useLiveAnnouncement';
 import { TINT_CLASSES, type Tone } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ export function Notice({
   isUrgent = false,
   children,
 }: NoticeProps): ReactNode {
+  useLiveAnnouncement(isUrgent ? title : undefined);
   return (
     <View
       role={isUrgent ? 'alert' : undefined}

@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAppearance } from '../../hooks/useAppearance';
+import { useLiveAnnouncement } from '../../hooks/useLiveAnnouncement';
 import { useTranslator } from '../../hooks/useTranslator';
 import { Text } from './Text';
 
@@ -25,6 +26,7 @@ const LINE_HEIGHT = 22;
 const VERTICAL_PADDING = 24;
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useLiveAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" variant="small" weight="semibold" tone="alert">

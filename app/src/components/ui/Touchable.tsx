@@ -59,7 +59,8 @@ export function Touchable({
     >
       <Pressable
         role={role}
-        className={clsx('grow', props.disabled && 'opacity-50', className)}
+        // In Yoga a growing child stretches a content-sized parent to all the available height.
+        className={clsx('web:grow', props.disabled && 'opacity-50', className)}
         onPressIn={() => showPressed(true)}
         onPressOut={() => showPressed(false)}
         onKeyDown={handleKeyDown}

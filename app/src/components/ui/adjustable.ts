@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 
 interface AdjustableOptions {
   label: string;
@@ -20,6 +20,10 @@ const KEY_STEPS: Record<string, number> = {
   Home: -Infinity,
 };
 
+// iOS derives no trait from `role="slider"`, and `role` takes precedence when both are set.
+const ROLE_PROPS: ViewProps =
+  Platform.OS === 'web' ? { role: 'slider' } : { accessibilityRole: 'adjustable' };
+
 /** Props that let screen readers and arrow keys step a view from 0 to `maximum`. */
 export function getAdjustableProps({
   label,
@@ -36,7 +40,7 @@ export function getAdjustableProps({
 
   return {
     accessible: true,
-    role: 'slider',
+    ...ROLE_PROPS,
     tabIndex: 0,
     'aria-label': label,
     'aria-valuemin': 0,
