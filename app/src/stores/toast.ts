@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 const TOAST_DURATION_MS = 4000;
@@ -7,6 +8,7 @@ export const useToastStore = create<{ message: string | null }>(() => ({ message
 let hideTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function showToast(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
   clearTimeout(hideTimer);
   useToastStore.setState({ message });
   hideTimer = setTimeout(() => useToastStore.setState({ message: null }), TOAST_DURATION_MS);

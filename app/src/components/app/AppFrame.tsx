@@ -14,7 +14,7 @@ import { usePreferences } from '../../stores/preferences';
 import { NARROW_BREAKPOINT, PALETTES, WIDE_BREAKPOINT } from '../../theme/tokens';
 import { KeyboardProvider } from '../ui/keyboard';
 import { ThemeScope } from '../ui/ThemeScope';
-import { ToastHost } from './ToastHost';
+import { Toast } from '../ui/Toast';
 
 function useSystemAppearance(): Appearance {
   const theme = usePreferences((preferences) => preferences.theme);
@@ -51,7 +51,7 @@ function SafeAreaFrame({ children }: { children: ReactNode }): ReactNode {
       <StatusBar style="light" />
       <View className="flex-1 bg-background">
         {children}
-        <ToastHost />
+        <Toast />
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import { Entrance } from './Entrance';
 import { KeyboardInsetView } from './keyboard';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
+import { Toast } from './Toast';
 
 interface DialogProps {
   title: string;
@@ -75,6 +76,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
             </Entrance>
           </View>
         </KeyboardInsetView>
+        <Toast />
       </ThemeScope>
     </Modal>
   );

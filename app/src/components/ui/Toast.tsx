@@ -1,20 +1,16 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../../stores/toast';
-import { KeyboardFooter } from '../ui/keyboard';
-import { Text } from '../ui/Text';
+import { KeyboardFooter } from './keyboard';
+import { Text } from './Text';
 
 const TAB_BAR_CLEARANCE = 92;
 
-export function ToastHost(): ReactNode {
+/** Shows the current toast. A modal covers the root's, so it renders its own. */
+export function Toast(): ReactNode {
   const { message } = useToastStore();
   const { bottom } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   return (
     <View
       role="status"
