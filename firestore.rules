@@ -170,6 +170,7 @@ service cloud.firestore {
       allow create: if isValidCheckIn(request.resource.data) && isWrittenInTime(request.resource.data, 30);
       allow update: if isValidCheckIn(request.resource.data)
         && isWrittenInTime(request.resource.data, 3)
+        && request.resource.data.link_id == resource.data.link_id
         && request.resource.data.created_at == resource.data.created_at
         && request.resource.data.updated_at > resource.data.updated_at;
     }
@@ -268,10 +269,11 @@ service cloud.firestore {
 
       function isValidResponse(data) {
         let assignment = getDocument('assignments', assignmentId);
+        let isOpen = assignment.status != 'cancelled' && assignment.link_id == getCaller().active_link_id;
         return hasExactly(data, ['patient_id', 'state', 'answers', 'utc_offset_minutes', 'updated_at', 'received_at'])
           && isOwnDeviceRecord(data)
           && assignment.patient_id == data.patient_id
-          && data.state in ['draft', assignment.status == 'cancelled' ? 'withheld' : 'submitted']
+          && data.state in ['draft', isOpen ? 'submitted' : 'withheld']
           && data.updated_at < request.time + duration.value(1, 'd')
           && areValidAnswers(data.answers);
       }

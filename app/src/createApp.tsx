@@ -18,7 +18,7 @@ const SignedInApp = lazy(() =>
   import('./SignedInApp').then((chunk) => ({ default: chunk.SignedInApp })),
 );
 
-function followIdentity(): void {
+function subscribeToIdentity(): void {
   useIdentityStore.subscribe(({ identity }, previous) => {
     if (identity?.userId === previous.identity?.userId) return;
     import('./SignedInApp')
@@ -40,7 +40,7 @@ function Root({ startup }: { startup: Promise<unknown> }): ReactNode {
 
 export function createApp(services: AppServices): ComponentType {
   registerServices(services);
-  followIdentity();
+  subscribeToIdentity();
   const startup = Promise.allSettled([
     loadAsync(FONTS),
     usePreferences.persist.rehydrate(),

@@ -9,7 +9,7 @@ export function createEmulatorBackend(host: string, webPort: number): Backend {
     { projectId: PROJECT_ID, apiKey: 'demo-key' },
     { host: `${host}:${ports.firestore}`, ssl: false },
   );
-  for (const { auth, functions } of [backend.main, backend.recovery]) {
+  for (const { auth, functions } of [backend.main, backend.transient]) {
     connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
     connectFunctionsEmulator(functions, host, ports.functions);
   }

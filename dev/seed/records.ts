@@ -63,7 +63,7 @@ export function buildCheckInRecord(
   overrides: Partial<CheckIn> = {},
 ): SeedRecord<'checkIns'> {
   const instant = overrides.updated_at ?? toSampleInstant(date, '00:00');
-  const entry = buildCheckInEntry(
+  const { parent_revisions, ...entry } = buildCheckInEntry(
     { mood, emotions: [], intensity: null, note: '' },
     { patientId: patient.id, linkId },
     { instant, utcOffsetMinutes: SAMPLE_UTC_OFFSET_MINUTES },

@@ -22,6 +22,9 @@ export interface DeviceTime {
   utcOffsetMinutes: number;
 }
 
+/** Applies when a device reports no time zone, or one that is not in the IANA database. */
+export const DEFAULT_TIME_ZONE = 'America/Sao_Paulo';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

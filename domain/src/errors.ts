@@ -27,6 +27,7 @@ export const ERROR_CODES = [
   'assignment_cancelled',
   'already_submitted',
   'superseded',
+  'check_in_locked',
   'too_late',
   'clock_ahead',
 ] as const;

@@ -43,4 +43,5 @@ export * from './queries/gameQueries';
 export * from './queries/linkQueries';
 export * from './queries/messageQueries';
 export * from './queries/noteQueries';
+export * from './revisions';
 export * from './text';

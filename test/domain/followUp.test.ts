@@ -80,6 +80,12 @@ describe('session brief', () => {
     ).toMatchObject({ dayCount: 7, checkInCount: 6, averageMood: 11 / 6, previousAverageMood: 4 });
   });
 
+  test("reports a low check-in made on the session's own date", () => {
+    expect(
+      computeSessionBrief(timeline, { lastSession: '2027-01-05', linkedOn, today }).lowestDay,
+    ).toEqual({ date: '2027-01-05', mood: 1 });
+  });
+
   test('names the most recent of the lowest days', () => {
     expect(computeSessionBrief(timeline, { lastSession: null, linkedOn, today }).lowestDay).toEqual(
       { date: '2027-01-05', mood: 1 },

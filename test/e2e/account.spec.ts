@@ -16,6 +16,7 @@ import {
 import {
   clickAndConfirm,
   clickButton,
+  dropNextReply,
   expect,
   expectNoText,
   expectText,
@@ -47,11 +48,15 @@ async function openSettings(openDevice, role) {
   return page;
 }
 
-async function deleteAccount(page) {
+async function submitDeletion(page) {
   await clickButton(page, 'Delete account');
   await clickButton(page, 'Delete my account');
   await getField(page, 'Password').fill(TEST_PASSWORD);
   await clickButton(page, 'Delete permanently');
+}
+
+async function deleteAccount(page) {
+  await submitDeletion(page);
   await expect(getButton(page, 'I am a patient')).toBeVisible();
 }
 
@@ -160,6 +165,24 @@ test("deleting a patient's account clears the device and the login", async ({ op
 
   await expect(async () => expect(await listStored()).toEqual([])).toPass({ timeout: 5000 });
   expect(await auth.getUser(id).catch(ignoreMissingUser)).toBeNull();
+});
+
+test('a deletion interrupted by a restart still clears the drafts from the device', async ({
+  openDevice,
+}) => {
+  const page = await openDevice(care.patient);
+  await getRadio(page, 'Good').click();
+  await getField(page, 'Note').fill('Unsaved words');
+  await waitUntilStored(page, 'Unsaved words');
+  await page.goto('/settings');
+  await dropNextReply(page, /eraseAccount/);
+  await submitDeletion(page);
+  await expectText(page, 'Cannot connect');
+
+  await page.reload();
+  await expect(async () =>
+    expect((await dumpDeviceStorage(page)).includes('Unsaved words')).toBe(false),
+  ).toPass({ timeout: 25_000 });
 });
 
 test("a deleted patient's psychologist keeps the notes and the thread", async ({ openDevice }) => {

@@ -1,13 +1,18 @@
 import {
+  selectActiveSummaries,
   selectInvites,
   selectLinkAssignments,
   selectMessages,
+  selectOwnAssignments,
   selectPsychologistRecords,
 } from '@entretempo/domain';
 import { TEST_PASSWORD } from '../../dev/environment';
+import { endLink } from '../../functions/src/links/archiveLink';
 import { auth, ignoreMissingUser } from '../../functions/src/platform/firebase';
 import {
+  buildAssignmentRecord,
   buildTemplateRecord,
+  getDate,
   readDocument,
   runQuery,
   seedCare,
@@ -30,7 +35,7 @@ import {
   submitSignIn,
   test,
 } from './fixtures';
-import { createEmailAddress, submitPatientSignUp } from './flows';
+import { createEmailAddress, getPatientRow, submitPatientSignUp } from './flows';
 
 const COMMIT_URL = /documents:commit/;
 
@@ -100,6 +105,34 @@ const WRITE_FLOWS = [
     },
     countEffects: async (care) =>
       Number((await readDocument('careLinks', care.linkId)).status === 'archived'),
+  },
+  {
+    name: 'redeeming an invite',
+    role: 'patient',
+    services: ['functions'],
+    button: 'Accept invitation',
+    prepare: async (page, care) => {
+      await endLink(care.linkId, Date.now());
+      const invite = await seedInvite(care.psychologist, care.patient, Date.now());
+      await page.goto(`/invite?code=${invite.invite_code}`);
+      await getCheckbox(page, 'I agree to share').click();
+    },
+    countEffects: async (care) =>
+      (await runQuery(selectActiveSummaries(care.psychologist.id))).length,
+  },
+  {
+    name: 'cancelling an activity',
+    role: 'psychologist',
+    services: ['functions'],
+    button: 'Cancel activity',
+    prepare: async (page, care) => {
+      await seedRecord(buildAssignmentRecord(care, getDate(1)));
+      await getPatientRow(page).click();
+      await openTab(page, 'Activities');
+      await clickButton(page, 'Cancel activity');
+    },
+    countEffects: async (care) =>
+      (await runQuery(selectOwnAssignments(care.patient.id, ['cancelled']))).length,
   },
   {
     name: 'deleting the account',

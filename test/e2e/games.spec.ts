@@ -1,5 +1,6 @@
 import { MINIMUM_REACTION_MS, selectPatientRecords } from '@entretempo/domain';
 import { runQuery, seedCare } from '../support/scenario';
+import { listSeriousViolations } from './accessibility';
 import {
   clickButton,
   expect,
@@ -42,6 +43,7 @@ test('memory is played offline to its result, which then reaches the psychologis
   const cardNumbers = [7, 8, ...[1, 2, 3, 4, 5, 6, 7, 8].flatMap((number) => [number, number + 8])];
   for (const number of cardNumbers) await clickButton(page, new RegExp(`^Card ${number},`));
   for (const text of ['Round complete', 'Pending sync']) await expectText(page, text);
+  expect(await listSeriousViolations(page)).toEqual([]);
 
   await page.context().setOffline(false);
   await expectNoText(page, 'Pending sync');

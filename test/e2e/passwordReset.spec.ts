@@ -1,4 +1,5 @@
 import { seedUser } from '../support/scenario';
+import { listSeriousViolations } from './accessibility';
 import {
   clickButton,
   dropNextReply,
@@ -51,6 +52,25 @@ test('five wrong codes lock the reset until a new code changes the password @che
   await submitCode(page, (await waitForMail(user.email, 2)).code);
   await expect(page).toHaveURL('/sign-in');
   await signIn(page, user, NEW_PASSWORD);
+});
+
+test('the code step has no serious accessibility violation', async ({ openDevice }) => {
+  const page = await openDevice();
+  await requestCode(page, await seedUser('patient'));
+  await expectText(page, 'Step 2 of 2');
+  expect(await listSeriousViolations(page)).toEqual([]);
+});
+
+test('a retried code request whose reply was lost sends one e-mail, and its code works', async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await dropNextReply(page, /requestPasswordReset/);
+  const code = await requestCode(page, await seedUser('patient'));
+  await expectText(page, 'Cannot connect');
+  await clickButton(page, 'Try again');
+  await submitCode(page, code);
+  await expect(page).toHaveURL('/sign-in');
 });
 
 test('a reset signs other devices out', async ({ openDevice }) => {

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { MESSAGES } from '../../app/src/i18n/messages';
+import { listSeriousViolations } from './accessibility';
 import { expect, test } from './fixtures';
 import { buildPsychologistTour, NEW_PATIENT_TOUR, PATIENT_TOUR, VISITOR_TOUR } from './screenTour';
 
@@ -111,13 +111,9 @@ async function inspectScreen(page, name, variant) {
     width,
     height: Math.min(2200, height + (await page.evaluate(measureHiddenHeight))),
   });
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  expect.soft(await listSeriousViolations(page), `axe on ${name}`).toEqual([]);
   await page.screenshot({ path: `test/.output/screens/${variant.name}/${name}.png` });
 
-  const seriousViolations = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
-  expect.soft(seriousViolations, `axe on ${name}`).toEqual([]);
   expect.soft(await page.evaluate(listClippedText), `clipped text on ${name}`).toEqual([]);
   expect
     .soft(await page.locator('body').innerText(), `text on ${name}`)

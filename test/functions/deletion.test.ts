@@ -164,6 +164,15 @@ describe.each([
   });
 });
 
+test('the thread and the link are erased once both people are deleted', async () => {
+  const { care, message } = await seedEveryCollection();
+  for (const user of [care.patient, care.psychologist]) await callAs(user, 'eraseAccount', {});
+  expect([
+    await readDocument('messages', message.id),
+    await readDocument('careLinks', care.linkId),
+  ]).toEqual([null, null]);
+});
+
 test('deletion needs a sign-in from the last five minutes', async () => {
   const user = await seedUser('patient');
   expect(

@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@entretempo/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { propagateProfile } from '../../functions/src/accounts/onUserUpdated';
 import { runDueJobs } from '../../functions/src/jobs/runHourly';
+import { recountActivities } from '../../functions/src/progress/refreshProgress';
 import { callAs, collectMail, countOutcomes, getOutcome, setClock } from '../support/functionCalls';
 import {
   buildAssignmentRecord,
@@ -117,6 +118,16 @@ describe('archiving', () => {
       status: 'cancelled',
       is_series_head: false,
     });
+  });
+
+  test('keeps missed activities in adherence and in the completion rate', async () => {
+    await seedRecord(buildAssignmentRecord(care, getDate(-2), { status: 'overdue' }));
+    await callAs(care.patient, 'archiveLink', { linkId: care.linkId });
+    await recountActivities(care.patient.id, Date.now());
+    expect((await readDocument('summaries', care.linkId)).indicators.adherenceTerms.dueCount).toBe(
+      1,
+    );
+    expect((await readDocument('progress', care.patient.id)).overdue_activity_count).toBe(1);
   });
 
   test('takes the summary off the dashboard and closes its episodes', async () => {

@@ -87,14 +87,24 @@ test('a refused sign-up can be corrected on the same login', async () => {
   ]).toEqual(['invite_unknown', 'ok']);
 });
 
-test('signing up again restores the claim and cannot change the role', async () => {
-  const patient = await seedUser('patient');
-  await auth.setCustomUserClaims(patient.id, null);
-  await callAs(patient, 'completeSignUp', PSYCHOLOGIST);
-  expect([
-    (await readDocument('users', patient.id)).role,
-    (await auth.getUser(patient.id)).customClaims.role,
-  ]).toEqual(['patient', 'patient']);
+test('repeating an interrupted sign-up restores the claim', async () => {
+  const [login, { invite_code: code }] = [await createLogin(), await createInvite()];
+  await signUpPatient(login, code);
+  await auth.setCustomUserClaims(login.id, null);
+  await signUpPatient(login, code);
+  expect((await auth.getUser(login.id)).customClaims).toEqual({ role: 'patient' });
+});
+
+test('an existing patient cannot sign up as a psychologist', async () => {
+  expect(await getOutcome(callAs(await seedUser('patient'), 'completeSignUp', PSYCHOLOGIST))).toBe(
+    'email_in_use',
+  );
+});
+
+test('an existing patient who signs up with a new code is told, not silently signed in', async () => {
+  expect(await signUpPatient(await seedUser('patient'), (await createInvite()).invite_code)).toBe(
+    'email_in_use',
+  );
 });
 
 test('after ten wrong codes, a login is refused even a right one', async () => {

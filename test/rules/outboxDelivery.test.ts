@@ -7,7 +7,7 @@ import { sendMessage } from '../../app/src/services/repositories/messageReposito
 import { sendEntry } from '../../app/src/services/sync/sendEntry';
 import { endLink } from '../../functions/src/links/archiveLink';
 import { scheduleArbitrary, verifySchedule } from '../support/outboxSchedules';
-import { buildResponseRecord, connectAs } from '../support/rulesClient';
+import { buildResponseRecord, connectAs, isAllowed, writeAsClient } from '../support/rulesClient';
 import {
   buildAssignmentRecord,
   buildCheckInRecord,
@@ -80,6 +80,55 @@ test.each([
   expect(await sendRecord('checkIn', buildCheckInRecord(care, getDate(dayOffset), 3))).toBe(
     expected,
   );
+});
+
+test('a check-in from a device that never saw the stored one keeps its details', async () => {
+  const details = { note: 'Morning', emotions: ['fear'], intensity: 9 };
+  const first = await seedRecord(buildCheckInRecord(care, getDate(), 1, details));
+  await sendRecord(
+    'checkIn',
+    buildCheckInRecord(care, getDate(), 3, { updated_at: first.data.updated_at + 1 }),
+  );
+  expect(await readDocument('checkIns', first.id)).toMatchObject({ mood: 3, ...details });
+});
+
+test('an edit of a revision that the device saw can remove its note', async () => {
+  const { id, data } = await seedRecord(
+    buildCheckInRecord(care, getDate(), 3, { note: 'Morning' }),
+  );
+  await sendRecord(
+    'checkIn',
+    buildCheckInRecord(care, getDate(), 3, {
+      updated_at: data.updated_at + 1,
+      parent_revisions: [data.updated_at],
+    }),
+  );
+  expect((await readDocument('checkIns', id)).note).toBe('');
+});
+
+test('a submission after archiving is withheld even before the assignment is cancelled', async () => {
+  const response = buildResponseRecord(await seedRecord(buildAssignmentRecord(care, getDate())), {
+    state: 'submitted',
+  });
+  await updateDocument('users', care.patient.id, { active_link_id: null });
+  expect(await isAllowed(writeAsClient(getDatabase(), response))).toBe(false);
+  expect(await sendRecord('response', response)).toBe('assignment_cancelled');
+});
+
+test('an older draft that arrives last keeps both texts', async () => {
+  const assignment = await seedRecord(buildAssignmentRecord(care, getDate()));
+  await sendRecord(
+    'response',
+    buildResponseRecord(assignment, { answers: { moment: 'web', calm: 4 }, updated_at: 9 }),
+  );
+  await sendRecord(
+    'response',
+    buildResponseRecord(assignment, { answers: { moment: 'phone', calm: 1 }, updated_at: 1 }),
+  );
+  expect((await readDocument('responses', assignment.id)).answers).toEqual({
+    moment: 'phone\n\nweb',
+    calm: 4,
+  });
 });
 
 test('a revoked session leaves the record pending instead of refusing it', async () => {

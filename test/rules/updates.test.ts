@@ -89,6 +89,22 @@ describe('check-ins', () => {
     expect(await attemptEdit(-1, toSampleInstant(getDate(), '00:00'))).toBe(false);
   });
 
+  test.each([
+    [other.linkId, care.linkId],
+    [other.linkId, other.linkId],
+    [care.linkId, null],
+    [null, care.linkId],
+  ])('an edit cannot change who reads a check-in (%#)', async (storedLinkId, linkId) => {
+    const record = await seedRecord(
+      buildCheckInRecord(care, getDate(), 3, { link_id: storedLinkId }),
+    );
+    expect(
+      await isAllowed(
+        writeAsClient(patient, record, { link_id: linkId, updated_at: record.data.updated_at + 1 }),
+      ),
+    ).toBe(false);
+  });
+
   test('an older edit does not replace a newer one', async () => {
     expect(await attemptEdit(-1, toSampleInstant(getDate(-1), '11:00'))).toBe(false);
   });

@@ -46,7 +46,7 @@ export async function verifySchedule(schedule, server) {
     ),
   );
 
-  function buildEntry(action) {
+  function buildEntry(action, device) {
     const author = { patientId: server.patientId, linkId: server.getLinkId() };
     if (action === 'game') {
       const payload = {
@@ -61,19 +61,19 @@ export async function verifySchedule(schedule, server) {
       return { kind: 'gameSession', id: randomUUID(), payload };
     }
     const payload = buildCheckInEntry(
-      { mood: 3, emotions: [], intensity: null, note: `save ${saves.length}` },
+      { mood: 3, emotions: [], intensity: null, note: `save ${saves.length}.` },
       author,
       { instant: now, utcOffsetMinutes: -180 },
-      [],
+      device.records.map((record) => record.payload),
     );
     return { kind: 'checkIn', id: buildCheckInId(author.patientId, payload.date), payload };
   }
 
   for (const [action, deviceIndex] of schedule) {
-    now += 1;
+    now += 1000;
     const device = devices[deviceIndex];
     if (action === 'checkIn' || action === 'game') {
-      saves.push({ ...buildEntry(action), device });
+      saves.push({ ...buildEntry(action, device), device });
       const { kind, id, payload } = saves.at(-1);
       // The send that this starts is not awaited, so it interleaves with the next actions.
       await device.outbox.save({ kind, id, payload });
@@ -101,21 +101,32 @@ async function verifySave(save, saves, server) {
     savesOfRecord.findLast(({ device }) => device === save.device) !== save;
   if (isReplacedOnItsDevice) return;
 
-  const { link_id: linkId, created_at, ...content } = save.payload;
+  const {
+    link_id: linkId,
+    created_at,
+    updated_at,
+    parent_revisions,
+    note,
+    ...content
+  } = save.payload;
   const stored = await server.read(save.kind === 'checkIn' ? 'checkIns' : 'gameSessions', save.id);
   const refusal = save.device.records.find(
     ({ id, state }) => id === save.id && state === 'refused',
   );
 
+  const isLatestSave = savesOfRecord.at(-1) === save;
   if (refusal) {
     expect(refusal.payload).toEqual(save.payload);
-    expect(savesOfRecord.at(-1) === save ? ['too_late'] : ['too_late', 'superseded']).toContain(
+    expect(['too_late', 'check_in_locked', ...(isLatestSave ? [] : ['superseded'])]).toContain(
       refusal.errorCode,
     );
-  } else if (savesOfRecord.at(-1) === save) {
-    expect(stored).toMatchObject(content);
-    expect(linkId === server.getLinkId() ? [linkId] : [linkId, null]).toContain(stored.link_id);
-  } else {
-    expect(stored.updated_at).toBeGreaterThanOrEqual(content.updated_at);
+    return;
   }
+  if (save.kind === 'checkIn') {
+    expect(stored.note.split(note)).toHaveLength(2);
+    expect(stored.updated_at).toBeGreaterThanOrEqual(updated_at);
+  }
+  if (isLatestSave) expect(stored).toMatchObject(content);
+  if (savesOfRecord.every(({ payload }) => payload.link_id === server.getLinkId()))
+    expect(stored.link_id).toBe(linkId);
 }

@@ -47,6 +47,15 @@ test('a record that keeps failing unexpectedly does not block the next', async (
   expect(device.listStates()).toEqual(['pending', 'synced']);
 });
 
+test('a note version waits for the earlier version that failed', async () => {
+  const device = await startDevice((entry) =>
+    entry.id === 'v1' ? Promise.reject(new AppError('unexpected')) : Promise.resolve(null),
+  );
+  for (const id of ['v1', 'v2'])
+    await device.saveAndFlush({ kind: 'noteVersion', id, payload: { note_id: 'note' } });
+  expect(device.listStates()).toEqual(['pending', 'pending']);
+});
+
 test('retries back off to one a minute and never stop', async () => {
   const attemptTimes = [];
   const device = await startDevice(() => {

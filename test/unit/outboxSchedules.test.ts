@@ -52,6 +52,6 @@ test('1,000 random schedules lose, double and overwrite nothing', async () => {
     ),
     { numRuns: 1000 },
   );
-  // Confirms that the schedules reached both kinds of refusal.
-  expect([...outcomes].sort()).toEqual(['superseded', 'synced', 'too_late']);
+  // Confirms that the schedules reached each kind of refusal.
+  expect([...outcomes].sort()).toEqual(['check_in_locked', 'superseded', 'synced', 'too_late']);
 });

@@ -33,7 +33,7 @@ export function useAssignmentsInTab(tab: ActivityTab): Paged<Stored<Assignment>>
   const overdue = useAssignmentPages(tab === 'pending' ? null : 'overdue');
   const done = useAssignmentPages(tab === 'done' ? 'done' : null);
   const submittedIds = useOutboxRecords('response')
-    .filter((record) => record.payload.state === 'submitted')
+    .filter((record) => record.payload.state === 'submitted' && record.state !== 'refused')
     .map((record) => record.id);
 
   function getTab(assignment: Stored<Assignment>): ActivityTab {
@@ -49,7 +49,8 @@ export function useAssignmentsInTab(tab: ActivityTab): Paged<Stored<Assignment>>
         first.due_date.localeCompare(second.due_date) * (tab === 'pending' ? 1 : -1),
     );
 
-  const source = { pending: { ...done, ...open }, overdue, done }[tab];
+  const pending = { ...open, hasMore: false, isLoadingMore: false, loadMore: () => undefined };
+  const source = { pending, overdue, done }[tab];
   return {
     ...source,
     data: source.data === undefined && assignments.length === 0 ? undefined : assignments,

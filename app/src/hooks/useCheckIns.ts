@@ -1,6 +1,7 @@
 import {
   buildCheckInEntry,
   buildCheckInId,
+  isOnEndedLink,
   mergeCheckIns,
   selectOwnCheckIns,
   selectOwnCheckInsInRange,
@@ -29,7 +30,7 @@ export interface CheckInDraft extends Omit<CheckInValues, 'mood'> {
 }
 
 export interface OwnCheckIns {
-  server: Live<unknown>;
+  server: Live<CheckInEntry[]>;
   /** Server and unsent entries, newest first. */
   entries: CheckInEntry[];
 }
@@ -38,6 +39,10 @@ interface CheckInEditor {
   savedEntry: CheckInEntry | undefined;
   /** True until the cache or the server has said whether today has an entry. */
   isLoading: boolean;
+  /** True when today's entry belongs to a link that has ended. */
+  isLocked: boolean;
+  /** True when no psychologist can read the entry. An edit never changes this. */
+  isPrivate: boolean;
   values: CheckInDraft;
   hasUnsavedChanges: boolean;
   change(changes: Partial<CheckInValues>): void;
@@ -72,17 +77,17 @@ export function useCheckInEditor(): CheckInEditor {
   const savedEntry = entries.find((entry) => entry.date === today);
 
   const { mood = null, emotions = [], intensity = null, note = '' } = savedEntry ?? {};
-  const savedValues = { mood, emotions, intensity, note };
-  const values = { ...savedValues, startedOn: today, ...draft.value };
+  const values = { mood, emotions, intensity, note, startedOn: today, ...draft.value };
 
   return {
     savedEntry,
     isLoading: !savedEntry && server.data === undefined && server.errorCode === null,
+    isLocked: savedEntry !== undefined && isOnEndedLink(savedEntry, author.linkId),
+    isPrivate: (savedEntry ? savedEntry.link_id : author.linkId) === null,
     values,
     hasUnsavedChanges: draft.value !== undefined,
-    // Without a saved entry only touched fields are drafted, so an entry that loads late keeps its text.
-    change: (changes) =>
-      draft.write({ ...(savedEntry && savedValues), startedOn: today, ...draft.value, ...changes }),
+    // Only touched fields are drafted, so an entry that loads late keeps its text.
+    change: (changes) => draft.write({ startedOn: today, ...draft.value, ...changes }),
     discard: draft.clear,
     save: async (chosenMood) => {
       const payload = buildCheckInEntry(

@@ -21,7 +21,9 @@ export function useProgress(): Live<Progress | null> {
 /** Includes check-ins that have not reached the server. */
 export function useStreak(): number {
   const progress = useProgress().data ?? EMPTY_PROGRESS;
-  const dates = useRecentCheckIns().entries.map((entry) => entry.date);
+  const stored = useRecentCheckIns().server.data ?? [];
+  const queued = useOutboxRecords('checkIn').filter((record) => record.state !== 'refused');
+  const dates = [...stored, ...queued.map((record) => record.payload)].map((entry) => entry.date);
   return currentStreak(dates, useToday(), progress.recent_streaks);
 }
 

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { callFunction } from '../services/backend/callFunction';
+import { toErrorCode } from '../services/errors';
 import { useDeviceStore } from '../stores/device';
 
 const RETRY_DELAY_MS = 5000;
@@ -15,8 +16,10 @@ export function useReadReceipts(lastSeenMessageId: string | undefined): void {
     const input = { lastSeenMessageId };
     let isActive = true;
     function reportSeen(): void {
-      if (isActive)
-        callFunction('markMessagesRead', input).catch(() => setTimeout(reportSeen, RETRY_DELAY_MS));
+      if (!isActive) return;
+      callFunction('markMessagesRead', input).catch((error: unknown) => {
+        if (toErrorCode(error) === 'unreachable') setTimeout(reportSeen, RETRY_DELAY_MS);
+      });
     }
     reportSeen();
     return () => {

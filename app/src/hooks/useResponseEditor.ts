@@ -1,5 +1,5 @@
 import {
-  getNextRevisionTime,
+  createRevision,
   hasOverlongAnswer,
   sanitizeAnswers,
   type Answer,
@@ -10,6 +10,7 @@ import {
   type Stored,
 } from '@entretempo/domain';
 import { getDeviceTime } from '../services/device/locale';
+import type { OutboxRecord } from '../services/sync/outboxRecord';
 import { readDraft } from '../stores/drafts';
 import { getOutbox } from '../stores/outbox';
 import { useDraft } from './useDraft';
@@ -28,20 +29,23 @@ export interface ResponseEditor {
   save(state: 'draft' | 'submitted'): Promise<void>;
 }
 
-/** A final response outranks any draft; otherwise the later revision wins. */
+/** An unsent record outranks a stored draft, because the next save replaces that record. */
 function pickCurrentResponse(
   stored: ResponseEntry | null | undefined,
-  queued: ResponseEntry | undefined,
+  queued: OutboxRecord<'response'> | undefined,
 ): ResponseEntry | undefined {
-  if (!stored || !queued) return stored ?? queued;
-  if (stored.state !== 'draft') return stored;
-  return queued.state !== 'draft' || queued.updated_at > stored.updated_at ? queued : stored;
+  if (!stored || !queued) return stored ?? queued?.payload;
+  const isQueuedObsolete =
+    queued.state === 'synced' &&
+    queued.payload.state === 'draft' &&
+    queued.payload.updated_at <= stored.updated_at;
+  return stored.state !== 'draft' || isQueuedObsolete ? stored : queued.payload;
 }
 
 export function useResponseEditor(assignment: Stored<Assignment>): ResponseEditor {
   const stored = useLiveDocument('responses', assignment.id);
   const queued = useOutboxRecords('response').find((record) => record.id === assignment.id);
-  const response = pickCurrentResponse(stored.data, queued?.payload);
+  const response = pickCurrentResponse(stored.data, queued);
 
   const draftKey = `answers:${assignment.id}`;
   const draft = useDraft<Answers>(draftKey);
@@ -61,17 +65,13 @@ export function useResponseEditor(assignment: Stored<Assignment>): ResponseEdito
     setAnswer: (itemId, answer) =>
       draft.write({ ...readDraft<Answers>(draftKey), [itemId]: answer }),
     save: async (state) => {
-      // A draft omits untouched items, so that it cannot erase answers given on another device.
-      const items = assignment.template_snapshot.items.filter(
-        (item) => state === 'submitted' || item.id in answers,
-      );
       const time = getDeviceTime();
       const payload = {
         patient_id: assignment.patient_id,
         state,
-        answers: sanitizeAnswers(items, answers),
+        answers: sanitizeAnswers(assignment.template_snapshot.items, answers),
         utc_offset_minutes: time.utcOffsetMinutes,
-        updated_at: getNextRevisionTime(time.instant, response),
+        ...createRevision(time.instant, response),
       };
       await getOutbox().save({ kind: 'response', id: assignment.id, payload });
       if (readDraft(draftKey) === draft.value) draft.clear();

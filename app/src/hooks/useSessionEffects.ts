@@ -1,8 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
+import { reportCrash } from '../services/crashes/crashReporting';
 import { getDeviceTimeZone } from '../services/device/locale';
 import { updateProfile } from '../services/repositories/profileRepository';
+import { cancelErasure } from '../services/storage/userStorage';
 import { useDeviceStore } from '../stores/device';
 import { getOutbox } from '../stores/outbox';
+import { useSessionStore } from '../stores/session';
 import { useLiveDocument } from './useLiveData';
 import { useReminderSchedule } from './useReminder';
 import { useTranslator } from './useTranslator';
@@ -22,7 +25,12 @@ export function useSessionEffects(): void {
     if (isLive) void getOutbox().flush();
   }, [isLive]);
 
-  // An effect event, so that two devices in different zones do not answer each other's writes.
+  useEffect(() => {
+    if (isLive && !useSessionStore.getState().isDeletingAccount)
+      cancelErasure(user.id).catch(reportCrash);
+  }, [isLive, user.id]);
+
+  // An effect event, so that two devices in different zones cannot start a write loop.
   const storeDeviceSettings = useEffectEvent(() => {
     const timeZone = getDeviceTimeZone();
     if (user.time_zone === timeZone && user.language === language) return;

@@ -24,8 +24,7 @@ import {
 } from './routes';
 import { SHARED_SCREENS } from './sharedScreens';
 import { Sidebar } from './Sidebar';
-import { TabBar } from './TabBar';
-import { renderTabScene } from './TabScene';
+import { createTabNavigatorProps } from './tabNavigatorProps';
 
 const Stack = createNativeStackNavigator<PatientRoutes>();
 const Tab = createBottomTabNavigator<PatientTabRoutes>();
@@ -56,19 +55,7 @@ const PATHS = {
 function PatientTabs(): ReactNode {
   const unreadCount = useUnreadMessages().length;
   return (
-    <Tab.Navigator
-      backBehavior="history"
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderTabScene}
-      tabBar={({ state, navigation }) => (
-        <TabBar
-          destinations={PATIENT_DESTINATIONS}
-          currentRouteName={state.routeNames[state.index]}
-          unreadCount={unreadCount}
-          onSelect={(name) => navigation.navigate(name)}
-        />
-      )}
-    >
+    <Tab.Navigator {...createTabNavigatorProps(PATIENT_DESTINATIONS, unreadCount)}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Activities" component={ActivitiesScreen} />
       <Tab.Screen name="Games" component={GamesScreen} />

@@ -23,8 +23,7 @@ import {
 } from './routes';
 import { SHARED_SCREENS } from './sharedScreens';
 import { Sidebar } from './Sidebar';
-import { TabBar } from './TabBar';
-import { renderTabScene } from './TabScene';
+import { createTabNavigatorProps } from './tabNavigatorProps';
 
 const Stack = createNativeStackNavigator<PsychologistRoutes>();
 const Tab = createBottomTabNavigator<PsychologistTabRoutes>();
@@ -63,19 +62,7 @@ function useUnreadCount(): number {
 function PsychologistTabs(): ReactNode {
   const unreadCount = useUnreadCount();
   return (
-    <Tab.Navigator
-      backBehavior="history"
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderTabScene}
-      tabBar={({ state, navigation }) => (
-        <TabBar
-          destinations={PSYCHOLOGIST_DESTINATIONS}
-          currentRouteName={state.routeNames[state.index]}
-          unreadCount={unreadCount}
-          onSelect={(name) => navigation.navigate(name)}
-        />
-      )}
-    >
+    <Tab.Navigator {...createTabNavigatorProps(PSYCHOLOGIST_DESTINATIONS, unreadCount)}>
       <Tab.Screen name="Patients" component={PatientsScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Inbox" component={InboxScreen} />

@@ -17,7 +17,7 @@ export interface Live<T> {
 }
 
 interface Subscription {
-  holderCount: number;
+  referenceCount: number;
   failureCount: number;
   stopListening?: () => void;
   retryTimer?: ReturnType<typeof setTimeout>;
@@ -33,7 +33,7 @@ export const LOADING: Live<never> = {
 };
 
 /** An unused listener stays open this long, so that returning to a screen costs no reads. */
-const LINGER_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 /** A routine reconnection is shorter than this and is not shown. */
 const DISCONNECT_GRACE_MS = 2000;
 
@@ -98,7 +98,7 @@ async function loadFromCache(key: string, subscription: Subscription): Promise<v
 }
 
 function openSubscription(key: string): Subscription {
-  const subscription = { holderCount: 0, failureCount: 0 };
+  const subscription = { referenceCount: 0, failureCount: 0 };
   subscriptions.set(key, subscription);
   loadFromCache(key, subscription).catch(reportCrash);
   attachListener(key, subscription);
@@ -116,12 +116,15 @@ function closeSubscription(subscription: Subscription, key: string): void {
 export function retainSource(key: string): () => void {
   const subscription = subscriptions.get(key) ?? openSubscription(key);
   clearTimeout(subscription.closeTimer);
-  subscription.holderCount += 1;
+  subscription.referenceCount += 1;
 
   return () => {
-    subscription.holderCount -= 1;
-    if (subscription.holderCount > 0 || subscriptions.get(key) !== subscription) return;
-    subscription.closeTimer = setTimeout(() => closeSubscription(subscription, key), LINGER_MS);
+    subscription.referenceCount -= 1;
+    if (subscription.referenceCount > 0 || subscriptions.get(key) !== subscription) return;
+    subscription.closeTimer = setTimeout(
+      () => closeSubscription(subscription, key),
+      IDLE_TIMEOUT_MS,
+    );
   };
 }
 

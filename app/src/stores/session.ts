@@ -5,9 +5,9 @@ import { callFunction } from '../services/backend/callFunction';
 import { reportCrash } from '../services/crashes/crashReporting';
 import { removeExportedFiles } from '../services/device/files';
 import {
-  eraseUserStorage,
   openUserStorage,
-  pruneServerCopies,
+  pruneStorage,
+  requestErasure,
   type UserStorage,
 } from '../services/storage/userStorage';
 import { useDeviceStore } from './device';
@@ -29,11 +29,11 @@ const NO_SESSION: SessionState = { userId: null, hasStorage: false, isDeletingAc
 export const useSessionStore = create<SessionState>(() => NO_SESSION);
 
 let lastSwitch = Promise.resolve();
-let stopResuming: (() => void) | undefined;
+let unsubscribeFromDevice: (() => void) | undefined;
 
 async function closeSession(): Promise<void> {
   useSessionStore.setState(NO_SESSION);
-  stopResuming?.();
+  unsubscribeFromDevice?.();
   stopOutbox();
   resetLiveData(null);
   removeExportedFiles();
@@ -47,7 +47,7 @@ async function openSession(userId: string, storage: UserStorage | null): Promise
     startOutbox(userId, storage?.outbox ?? null),
   ]);
 
-  stopResuming = useDeviceStore.subscribe((device, previous) => {
+  unsubscribeFromDevice = useDeviceStore.subscribe((device, previous) => {
     if ((device.isOnline && !previous.isOnline) || (device.isForeground && !previous.isForeground))
       resumeSync();
   });
@@ -63,7 +63,7 @@ export function resumeSync(): void {
 export function switchSession(userId: string | null): Promise<void> {
   async function performSwitch(): Promise<void> {
     await closeSession();
-    await pruneServerCopies(userId).catch(reportCrash);
+    await pruneStorage(userId).catch(reportCrash);
     if (!userId) return getServices().pushGateway?.cancelLocal().catch(reportCrash);
     try {
       await openSession(userId, await openUserStorage(userId));
@@ -81,8 +81,8 @@ export function switchSession(userId: string | null): Promise<void> {
 /** Signs out and removes everything the device holds for the user, unsent records included. */
 export async function signOutAndErase(userId: string): Promise<void> {
   try {
+    await requestErasure(userId);
     await switchSession(null);
-    await eraseUserStorage(userId);
   } finally {
     await signOutUser();
   }
@@ -91,6 +91,8 @@ export async function signOutAndErase(userId: string): Promise<void> {
 export async function deleteAccount(userId: string, password: string): Promise<void> {
   await confirmPassword(password);
   useSessionStore.setState({ isDeletingAccount: true });
+  // If the app stops after the tombstone is written, the forced sign-out then clears the device.
+  await requestErasure(userId);
   await callFunction('eraseAccount', {});
   // If this fails, the hourly job deletes the login of the erased account.
   await deleteLogin().catch(reportCrash);

@@ -23,6 +23,8 @@ export interface Assignment extends AssignmentSeries {
   status: AssignmentStatus;
   /** True on the one instance from which the daily job creates the next. */
   is_series_head: boolean;
+  /** Archiving cancelled it after its due date, so it still counts as missed. */
+  missed_before_archive: boolean;
   answers: Answers | null;
   submitted_at: Instant | null;
   submitted_on: LocalDate | null;
@@ -58,6 +60,7 @@ export function buildAssignment(
     due_date: dueDate,
     status: 'pending',
     is_series_head: recurrence !== 'none',
+    missed_before_archive: false,
     answers: null,
     submitted_at: null,
     submitted_on: null,
@@ -106,7 +109,7 @@ export function toAssignmentFacts(assignment: Assignment): AssignmentFacts {
   return {
     dueDate: assignment.due_date,
     submittedOn: assignment.submitted_on,
-    cancelled: assignment.status === 'cancelled',
+    cancelled: assignment.status === 'cancelled' && !assignment.missed_before_archive,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Instant } from '../dates';
 import { LIMITS, SCALE_MAXIMUM } from '../input/limits';
+import { mergeTexts, type Revisioned } from '../revisions';
 import { countCharacters, normalizeText } from '../text';
 import type { ActivityItem } from './template';
 
@@ -13,12 +14,11 @@ export type Answers = Record<string, Answer>;
 export type ResponseState = 'draft' | 'submitted' | 'withheld';
 
 /** Readable only by the patient. Its id is the assignment id. */
-export interface ResponseEntry {
+export interface ResponseEntry extends Revisioned {
   patient_id: string;
   state: ResponseState;
   answers: Answers;
   utc_offset_minutes: number;
-  updated_at: Instant;
 }
 
 export interface ActivityResponse extends ResponseEntry {
@@ -41,6 +41,19 @@ function sanitizeAnswer(item: ActivityItem, answer: Answer | undefined): Answer 
 /** Returns exactly one answer per item, of that item's type. */
 export function sanitizeAnswers(items: readonly ActivityItem[], answers: Answers): Answers {
   return Object.fromEntries(items.map((item) => [item.id, sanitizeAnswer(item, answers[item.id])]));
+}
+
+/** Combines drafts that two devices wrote independently. No text is dropped. */
+export function mergeAnswers(older: Answers, newer: Answers): Answers {
+  const merged = { ...older };
+  for (const [itemId, answer] of Object.entries(newer)) {
+    const olderAnswer = older[itemId] ?? null;
+    merged[itemId] =
+      typeof answer === 'string' && typeof olderAnswer === 'string'
+        ? mergeTexts(olderAnswer, answer)
+        : (answer ?? olderAnswer);
+  }
+  return merged;
 }
 
 export function countBlankAnswers(items: readonly ActivityItem[], answers: Answers): number {

@@ -5,6 +5,7 @@ import {
   type Instant,
   type LocalDate,
 } from '../dates';
+import { createRevision, mergeTexts, type Revisioned } from '../revisions';
 import { normalizeText } from '../text';
 
 export const MOODS = [1, 2, 3, 4, 5] as const;
@@ -44,13 +45,12 @@ export interface CheckInValues {
 }
 
 /** A check-in as the device wrote it. Both instants are on the device clock. */
-export interface CheckInEntry extends CheckInValues {
+export interface CheckInEntry extends CheckInValues, Revisioned {
   patient_id: string;
   link_id: string | null;
   date: LocalDate;
   utc_offset_minutes: number;
   created_at: Instant;
-  updated_at: Instant;
 }
 
 export interface CheckIn extends CheckInEntry {
@@ -68,12 +68,19 @@ export function buildCheckInId(patientId: string, date: LocalDate): string {
   return `${patientId}_${date}`;
 }
 
-/** Returns a revision time after `previous`, even when the device clock has moved back. */
-export function getNextRevisionTime(
-  now: Instant,
-  previous?: { updated_at: Instant } | null,
-): Instant {
-  return previous ? Math.max(now, previous.updated_at + 1) : now;
+/** Such a check-in is final: the former psychologist keeps it and must see no later edit. */
+export function isOnEndedLink(entry: CheckInEntry, activeLinkId: string | null): boolean {
+  return entry.link_id !== null && entry.link_id !== activeLinkId;
+}
+
+/** Applies `newer` without erasing what its author never saw. */
+export function mergeCheckInValues(older: CheckInValues, newer: CheckInValues): CheckInValues {
+  return {
+    mood: newer.mood,
+    emotions: newer.emotions.length > 0 ? newer.emotions : older.emotions,
+    intensity: newer.intensity ?? older.intensity,
+    note: mergeTexts(older.note, newer.note),
+  };
 }
 
 /** Builds the entry for the date of `time`, as an edit when `knownEntries` has that date. */
@@ -87,7 +94,7 @@ export function buildCheckInEntry(
   const previous = knownEntries.find((entry) => entry.date === date);
   return {
     patient_id: author.patientId,
-    link_id: author.linkId,
+    link_id: previous ? previous.link_id : author.linkId,
     date,
     mood: values.mood,
     emotions: values.emotions,
@@ -95,7 +102,7 @@ export function buildCheckInEntry(
     note: normalizeText(values.note),
     utc_offset_minutes: time.utcOffsetMinutes,
     created_at: previous?.created_at ?? time.instant,
-    updated_at: getNextRevisionTime(time.instant, previous),
+    ...createRevision(time.instant, previous),
   };
 }
 

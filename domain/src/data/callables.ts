@@ -18,6 +18,9 @@ import { LIMITS } from '../input/limits';
 
 export const FUNCTIONS_REGION = 'southamerica-east1';
 
+/** Long enough to erase a large practice. */
+export const CALLABLE_TIMEOUT_SECONDS = 300;
+
 const deviceFields = { language: languageField, timeZone: timeZoneField };
 
 /** An idempotency key: a repeated call with the same value has no further effect. */

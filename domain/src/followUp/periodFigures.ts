@@ -75,8 +75,22 @@ export function computeSessionBrief(
   const period = { from: getLaterDate(start, earliestStart), to: today };
   const previousPeriod = getRangeEndingOn(shiftDate(period.from, -1), countDates(period));
 
+  const { check_ins: checkIns, assignments } = timeline;
+  // The evening of the session's date is in no earlier brief, so its events are reported here.
+  const eventPeriod =
+    lastSession && start >= earliestStart ? { from: lastSession, to: today } : period;
+  const { lowestDay, doneCount, missedCount } = computePeriodFigures(
+    eventPeriod,
+    checkIns,
+    assignments,
+    today,
+  );
+
   return {
-    ...computePeriodFigures(period, timeline.check_ins, timeline.assignments, today),
+    ...computePeriodFigures(period, checkIns, assignments, today),
+    lowestDay,
+    doneCount,
+    missedCount,
     previousAverageMood: computeAverageMood(sumMoods(timeline.check_ins, previousPeriod)),
     isTruncated: start < earliestStart,
   };

@@ -26,7 +26,7 @@ export interface Timeline {
   assignments: TimelineAssignment[];
 }
 
-/** Records that were read again. Each replaces its entry, or removes it if it left the link. */
+/** Records that were read again. Each replaces its entry. */
 export interface TimelineSources {
   checkIns: readonly Stored<CheckInEntry>[];
   assignments: readonly Stored<Assignment>[];
@@ -36,37 +36,30 @@ export const EMPTY_TIMELINE: Timeline = { check_ins: [], assignments: [] };
 
 function replaceById<T extends { id: string }>(
   entries: readonly T[],
-  reread: readonly { id: string }[],
   replacements: readonly T[],
 ): T[] {
-  const rereadIds = new Set(reread.map((record) => record.id));
-  const kept = entries.filter((entry) => !rereadIds.has(entry.id));
-  const entriesById = new Map([...kept, ...replacements].map((entry) => [entry.id, entry]));
+  const entriesById = new Map([...entries, ...replacements].map((entry) => [entry.id, entry]));
   return [...entriesById.values()].sort((first, second) => first.id.localeCompare(second.id));
 }
 
 export function updateTimeline(
   timeline: Timeline,
-  linkId: string,
+
   sources: TimelineSources,
   today: LocalDate,
 ): Timeline {
   const checkIns = replaceById(
     timeline.check_ins,
-    sources.checkIns,
-    sources.checkIns
-      .filter((checkIn) => checkIn.link_id === linkId)
-      .map(({ id, date, mood, emotions, updated_at }) => ({
-        id,
-        date,
-        mood,
-        emotions,
-        revision: updated_at,
-      })),
+    sources.checkIns.map(({ id, date, mood, emotions, updated_at }) => ({
+      id,
+      date,
+      mood,
+      emotions,
+      revision: updated_at,
+    })),
   );
   const assignments = replaceById(
     timeline.assignments,
-    sources.assignments,
     sources.assignments.map((assignment) => ({
       id: assignment.id,
       title: assignment.template_snapshot.title,

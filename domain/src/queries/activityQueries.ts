@@ -19,6 +19,16 @@ export function selectOwnAssignments(
   };
 }
 
+export function selectMissedBeforeArchive(patientId: string): AssignmentQuery {
+  return {
+    collection,
+    where: [
+      ['patient_id', '==', patientId],
+      ['missed_before_archive', '==', true],
+    ],
+  };
+}
+
 export function selectLinkAssignments(linkId: string): AssignmentQuery {
   return { collection, where: [['link_id', '==', linkId]], orderBy: [['due_date', 'desc']] };
 }

@@ -30,12 +30,16 @@ export function selectLinkByCode(inviteCode: string): LinkQuery {
   return { collection, where: [['invite_code', '==', inviteCode]], limit: 1 };
 }
 
-export function selectOwnLinksByEmail(psychologistId: string, email: string): LinkQuery {
+export function selectOwnLinksByEmail(
+  psychologistId: string,
+  field: 'patient_email' | 'invite_email',
+  email: string,
+): LinkQuery {
   return {
     collection,
     where: [
       ['psychologist_id', '==', psychologistId],
-      ['patient_email', '==', email],
+      [field, '==', email],
     ],
   };
 }

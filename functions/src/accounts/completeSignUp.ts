@@ -63,6 +63,13 @@ async function createUser(
   });
 }
 
+/** Distinguishes a retry from a new sign-up, whose invite must not be silently ignored. */
+async function isRepeatedSignUp(user: User, input: SignUpInput): Promise<boolean> {
+  if (input.role === 'psychologist') return user.crp === input.crp;
+  const link = user.active_link_id ? await readDocument('careLinks', user.active_link_id) : null;
+  return link?.invite_code === input.inviteCode;
+}
+
 /** Idempotent: a repeated call only restores the role claim, and never changes the role. */
 export const completeSignUp = definePublicCallable('completeSignUp', async (input, context) => {
   const { userId } = requireSignIn(context.request);
@@ -71,6 +78,8 @@ export const completeSignUp = definePublicCallable('completeSignUp', async (inpu
     readDocument('users', userId),
   ]);
   if (!login?.email || existingUser?.deleted_at) throw new AppError('session_expired');
+  if (existingUser && !(await isRepeatedSignUp(existingUser, input)))
+    throw new AppError('email_in_use');
 
   const role = existingUser?.role ?? (await createUser(userId, login.email, input, context));
   await auth.setCustomUserClaims(userId, { role });

@@ -52,7 +52,7 @@ export async function advanceAssignments(
 }
 
 /** Cancels a link's open assignments and ends its series. */
-export function closeAssignments(linkId: string): Promise<void> {
+export function closeAssignments(linkId: string, archivedOn: LocalDate): Promise<void> {
   return runTransaction(async (transaction, writer) => {
     const heads = await runQuery(selectLinkSeriesHeads(linkId), transaction);
     const openAssignments = await runQuery(
@@ -60,6 +60,11 @@ export function closeAssignments(linkId: string): Promise<void> {
       transaction,
     );
     heads.forEach(({ id }) => writer.update('assignments', id, { is_series_head: false }));
-    openAssignments.forEach(({ id }) => writer.update('assignments', id, { status: 'cancelled' }));
+    for (const { id, due_date } of openAssignments) {
+      writer.update('assignments', id, {
+        status: 'cancelled',
+        missed_before_archive: due_date < archivedOn,
+      });
+    }
   });
 }

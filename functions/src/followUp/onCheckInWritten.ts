@@ -6,17 +6,12 @@ import { refreshSummary } from './refreshSummary';
 export const onCheckInWritten = onDocumentWritten(
   createTriggerOptions('checkIns'),
   async ({ data, params }) => {
-    if (!data?.after.exists) return;
-    // A same-day edit can move a check-in out of one link and into another.
-    const linkIds = new Set<string>(
-      [data.before.get('link_id'), data.after.get('link_id')].filter(Boolean),
-    );
-
+    // Only immutable fields are taken from the event.
+    const checkIn = data?.after.data();
+    if (!checkIn) return;
     await Promise.all([
-      ...[...linkIds].map((linkId) =>
-        refreshSummary(linkId, Date.now(), { checkInIds: [params.id] }),
-      ),
-      recordCheckInDates(data.after.get('patient_id'), [data.after.get('date')], Date.now()),
+      checkIn.link_id && refreshSummary(checkIn.link_id, Date.now(), { checkInIds: [params.id] }),
+      recordCheckInDates(checkIn.patient_id, [checkIn.date], Date.now()),
     ]);
   },
 );

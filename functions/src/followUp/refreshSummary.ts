@@ -23,19 +23,19 @@ interface ChangedRecords {
   assignmentIds?: string[];
 }
 
-/** Reads the indicator window of each changed collection, or of both when the date has turned. */
+/** Reads the indicator window of each changed collection, or of both when the date has changed. */
 async function readSources(
   linkId: string,
   today: LocalDate,
-  hasDateTurned: boolean,
+  hasDateChanged: boolean,
   { checkInIds, assignmentIds }: ChangedRecords,
 ): Promise<TimelineSources> {
   const window = getRangeEndingOn(today, ADHERENCE_WINDOW_DAYS + 1);
   const [recentCheckIns, changedCheckIns, recentAssignments, changedAssignments] =
     await Promise.all([
-      checkInIds || hasDateTurned ? runQuery(selectLinkCheckInsInRange(linkId, window)) : [],
+      checkInIds || hasDateChanged ? runQuery(selectLinkCheckInsInRange(linkId, window)) : [],
       readDocuments('checkIns', checkInIds ?? []),
-      assignmentIds || hasDateTurned ? runQuery(selectLinkAssignmentsInRange(linkId, window)) : [],
+      assignmentIds || hasDateChanged ? runQuery(selectLinkAssignmentsInRange(linkId, window)) : [],
       readDocuments('assignments', assignmentIds ?? []),
     ]);
   return {
@@ -61,7 +61,7 @@ export async function refreshSummary(
     const today =
       link.archived_on ?? getLaterDate(getDateInZone(now, link.time_zone), summary.as_of);
     const sources = await readSources(linkId, today, today !== summary.as_of, changed);
-    const timeline = updateTimeline(previousTimeline ?? EMPTY_TIMELINE, linkId, sources, today);
+    const timeline = updateTimeline(previousTimeline ?? EMPTY_TIMELINE, sources, today);
     const figures = computeSummaryFigures(timeline, summary.linked_on, today);
     const status: Summary['status'] = link.status === 'active' ? 'active' : 'archived';
     if (status === 'archived')

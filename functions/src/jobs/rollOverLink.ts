@@ -8,12 +8,10 @@ import { getDateInZone, getNextMidnight } from '../platform/timeZones';
 export async function rollOverLink(linkId: string, now: Instant): Promise<void> {
   await recomputeDocument('careLinks', linkId, async (link) => {
     if (link.next_rollover_at === null) return null;
-    const isActive = link.status === 'active';
-
-    if (isActive) await advanceAssignments(linkId, getDateInZone(now, link.time_zone), now);
-    else await closeAssignments(linkId);
+    if (link.archived_on) await closeAssignments(linkId, link.archived_on);
+    else await advanceAssignments(linkId, getDateInZone(now, link.time_zone), now);
     await refreshSummary(linkId, now, {});
 
-    return { next_rollover_at: isActive ? getNextMidnight(now, link.time_zone) : null };
+    return { next_rollover_at: link.archived_on ? null : getNextMidnight(now, link.time_zone) };
   });
 }

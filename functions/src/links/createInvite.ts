@@ -47,9 +47,11 @@ export const createInvite = defineCallable(
   ['psychologist'],
   async (input, { user, now }) => {
     const linkId = hashKey(user.id, input.requestId, input.email);
-    const otherLinks = (await runQuery(selectOwnLinksByEmail(user.id, input.email))).filter(
-      (link) => link.id !== linkId,
-    );
+    const matches = await Promise.all([
+      runQuery(selectOwnLinksByEmail(user.id, 'patient_email', input.email)),
+      runQuery(selectOwnLinksByEmail(user.id, 'invite_email', input.email)),
+    ]);
+    const otherLinks = matches.flat().filter((link) => link.id !== linkId);
     if (otherLinks.some((link) => link.status === 'active'))
       throw new AppError('already_your_patient');
     if (otherLinks.some((link) => isInviteOpen(link, now)))

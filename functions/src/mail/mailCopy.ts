@@ -42,14 +42,14 @@ export function buildInviteCopy(language: Language, link: CareLink, appUrl: stri
       heading: `Olá, ${link.patient_name}`,
       introduction: `${sender} convidou você para o Entretempo. Use este código para criar sua conta:`,
       action: { label: 'Aceitar convite', url },
-      closing: `O código pode ser usado uma vez e expira em ${expiryDate}. Se você não esperava este convite, ignore este e-mail.`,
+      closing: `O código pode ser usado uma vez e expira em ${expiryDate}. Se você já tem conta, entre e use o código em Ajustes. Se não esperava este convite, ignore este e-mail.`,
     },
     en: {
       subject: 'Your invitation to Entretempo',
       heading: `Hello, ${link.patient_name}`,
       introduction: `${sender} invited you to Entretempo. Use this code to create your account:`,
       action: { label: 'Accept invitation', url },
-      closing: `The code works once and expires on ${expiryDate}. If you were not expecting this invitation, ignore this e-mail.`,
+      closing: `The code works once and expires on ${expiryDate}. If you already have an account, sign in and enter it in Settings. If you were not expecting this invitation, ignore this e-mail.`,
     },
   };
   return { language, code, ...copyByLanguage[language] };

@@ -1,6 +1,7 @@
 import {
   AppError,
   CALLABLE_SCHEMAS,
+  CALLABLE_TIMEOUT_SECONDS,
   FUNCTIONS_REGION,
   type CallableInput,
   type CallableName,
@@ -38,16 +39,19 @@ export function definePublicCallable<N extends CallableName>(
   name: N,
   handler: Handler<N, CallContext>,
 ): Callable {
-  return onCall({ region: FUNCTIONS_REGION }, async (request) => {
-    try {
-      const parsed = CALLABLE_SCHEMAS[name].safeParse(request.data);
-      if (!parsed.success) throw new AppError('invalid_input');
-      return await handler(parsed.data as CallableInput<N>, { request, now: Date.now() });
-    } catch (error) {
-      if (!(error instanceof AppError)) throw error;
-      throw new HttpsError('failed-precondition', error.message, { code: error.code });
-    }
-  });
+  return onCall(
+    { region: FUNCTIONS_REGION, timeoutSeconds: CALLABLE_TIMEOUT_SECONDS },
+    async (request) => {
+      try {
+        const parsed = CALLABLE_SCHEMAS[name].safeParse(request.data);
+        if (!parsed.success) throw new AppError('invalid_input');
+        return await handler(parsed.data as CallableInput<N>, { request, now: Date.now() });
+      } catch (error) {
+        if (!(error instanceof AppError)) throw error;
+        throw new HttpsError('failed-precondition', error.message, { code: error.code });
+      }
+    },
+  );
 }
 
 /** Defines a callable for live users who have one of `roles`. */

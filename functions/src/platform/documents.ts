@@ -1,4 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import {
+  computeBackoffMs,
   decodeDocument,
   encodeDocument,
   type CollectionName,
@@ -122,6 +124,8 @@ export async function recomputeDocument<C extends CollectionName>(
       return { ...current, ...changes };
     } catch (error) {
       if (!isWriteConflict(error) || attempt === MAXIMUM_RECOMPUTE_ATTEMPTS) throw error;
+      // Jitter keeps competing runs from colliding again.
+      await setTimeout(Math.random() * computeBackoffMs(attempt, 40, 2000));
     }
   }
 }

@@ -50,13 +50,6 @@ export function writeForEachResult<C extends CollectionName>(
   });
 }
 
-export function updateResults<C extends CollectionName>(
-  spec: QuerySpec<C>,
-  changes: Partial<Documents[C]>,
-): Promise<void> {
-  return writeForEachResult(spec, ({ id }, writer) => writer.update(spec.collection, id, changes));
-}
-
 export function deleteResults<C extends CollectionName>(spec: QuerySpec<C>): Promise<void> {
   return writeForEachResult(spec, ({ id }, writer) => writer.delete(spec.collection, id));
 }

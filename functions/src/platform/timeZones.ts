@@ -1,10 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { toLocalDate, type Instant, type LocalDate } from '@entretempo/domain';
+import { DEFAULT_TIME_ZONE, toLocalDate, type Instant, type LocalDate } from '@entretempo/domain';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-
-/** Applies when a device reports a zone that is not in the IANA database. */
-const DEFAULT_TIME_ZONE = 'America/Sao_Paulo';
 
 function toZonedTime(instant: Instant, timeZone: string): TZDate {
   const isKnownZone = !Number.isNaN(tzOffset(timeZone, new Date(instant)));

@@ -3,6 +3,7 @@ import {
   listEarnedAchievements,
   selectBestGameSession,
   selectFirstGameSession,
+  selectMissedBeforeArchive,
   selectOwnAssignments,
   type Game,
   type Instant,
@@ -44,7 +45,9 @@ export function recordCheckInDates(
 export function recountActivities(patientId: string, now: Instant): Promise<void> {
   return refreshProgress(patientId, now, async () => ({
     done_activity_count: await countResults(selectOwnAssignments(patientId, ['done'])),
-    overdue_activity_count: await countResults(selectOwnAssignments(patientId, ['overdue'])),
+    overdue_activity_count:
+      (await countResults(selectOwnAssignments(patientId, ['overdue']))) +
+      (await countResults(selectMissedBeforeArchive(patientId))),
   }));
 }
 

@@ -122,7 +122,7 @@ function toDocument({ id, data }) {
 /** Derives the documents that Cloud Functions maintain for a link. */
 function buildDigests({ patient, linkId }, checkIns, assignments, lastMessage) {
   const sources = { checkIns: checkIns.map(toDocument), assignments: assignments.map(toDocument) };
-  const timeline = updateTimeline(EMPTY_TIMELINE, linkId, sources, TODAY);
+  const timeline = updateTimeline(EMPTY_TIMELINE, sources, TODAY);
   const figures = computeSummaryFigures(timeline, LINKED_ON, TODAY);
   const { open: episodes } = reconcileEpisodes(
     { linkId, linkedOn: LINKED_ON, today: TODAY, openEpisodes: [], episodeCount: 0 },

@@ -18,7 +18,7 @@ export function TodayCard(): ReactNode {
   const openEditor = (): void => navigation.navigate('CheckIn');
 
   function startWithMood(mood: Mood): void {
-    // The mood travels in the draft, because route parameters appear in the URL.
+    // The mood is passed in the draft, because route parameters appear in the URL.
     change({ mood });
     openEditor();
   }

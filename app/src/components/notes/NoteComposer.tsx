@@ -56,7 +56,7 @@ export function NoteComposer({ linkId, draftKey, label, autoFocus }: NoteCompose
   const scope = useNoteScope(linkId);
   const draft = useDraft<NoteDraft>(draftKey);
   const [error, setError] = useState<string>();
-  // A blank draft from an earlier day must not lend its date to today's note.
+  // A blank draft from an earlier day must not set the date of today's note.
   const isAbandoned =
     draft.value?.content.body === '' &&
     draft.value.target.parentIds.length === 0 &&

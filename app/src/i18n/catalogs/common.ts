@@ -84,8 +84,8 @@ export const commonMessages = {
     'O que você salvar fica neste aparelho até a conexão voltar.',
   ],
   'sync.offlineWithoutStorage': [
-    'This window cannot save while offline. If Entretempo is open in another tab, use that one.',
-    'Esta janela não salva sem conexão. Se o Entretempo estiver aberto em outra aba, use-a.',
+    'Saving needs a connection here, because local storage is unavailable. In a browser, only the first tab saves offline.',
+    'Aqui é preciso conexão para salvar, pois o armazenamento local está indisponível. No navegador, só a primeira aba salva sem conexão.',
   ],
   'sync.view': ['View', 'Ver'],
   'sync.title': ['Unsent records', 'Registros não enviados'],

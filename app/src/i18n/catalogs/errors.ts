@@ -39,8 +39,8 @@ export const errorMessages = {
   ],
   'error.email_in_use': ['This e-mail already has an account', 'Este e-mail já tem uma conta'],
   'errorHint.email_in_use': [
-    'Sign in, or use “Forgot password”.',
-    'Entre na conta ou use “Esqueci a senha”.',
+    'Sign in, or use “Forgot password”. Patients can then enter a new invite code in Settings.',
+    'Entre na conta ou use “Esqueci a senha”. Depois, pacientes podem usar um novo convite em Ajustes.',
   ],
   'error.sign_up_incomplete': ['Your sign-up was not finished', 'Seu cadastro não foi concluído'],
   'errorHint.sign_up_incomplete': [
@@ -134,10 +134,18 @@ export const errorMessages = {
     'As respostas que chegaram primeiro foram mantidas.',
   ],
   'error.superseded': [
-    'Another device saved a newer version',
-    'Outro aparelho salvou uma versão mais nova',
+    'Another device saved a different version',
+    'Outro aparelho salvou uma versão diferente',
   ],
-  'errorHint.superseded': ['The newer version was kept.', 'A versão mais nova foi mantida.'],
+  'errorHint.superseded': ['That version was kept.', 'A versão daquele aparelho foi mantida.'],
+  'error.check_in_locked': [
+    'This check-in can no longer be edited',
+    'Este check-in não pode mais ser editado',
+  ],
+  'errorHint.check_in_locked': [
+    'It belongs to a link that has ended.',
+    'Ele pertence a um vínculo que foi encerrado.',
+  ],
   'error.too_late': ['It was offline for too long', 'Ficou tempo demais sem conexão'],
   'errorHint.too_late': [
     'A check-in can arrive up to 30 days late, and an edit up to 3.',

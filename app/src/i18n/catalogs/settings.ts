@@ -29,6 +29,10 @@ export const settingsMessages = {
         '%{count} registros ou rascunhos existem só neste aparelho. Ao sair, eles serão apagados.',
     },
   ],
+  'signOut.unknownBody': [
+    'Another tab may hold unsent records or drafts. Signing out deletes them.',
+    'Outra aba pode ter registros ou rascunhos não enviados. Ao sair, eles serão apagados.',
+  ],
   'signOut.confirm': ['Delete and sign out', 'Apagar e sair'],
   'reminder.title': ['Daily reminder', 'Lembrete diário'],
   'reminder.description.patient': [

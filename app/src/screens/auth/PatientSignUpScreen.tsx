@@ -1,11 +1,10 @@
 import { patientSignUpSchema } from '@entretempo/domain';
 import type { ReactNode } from 'react';
-import { FactList, SHARING_FACTS } from '../../components/account/FactList';
+import { InviteCodeCard, SharingConsentCard } from '../../components/account/RedemptionCards';
 import { DisclaimerCard, PersonalDetailsCard } from '../../components/account/SignUpCards';
-import { FormCheckbox, FormField } from '../../components/forms/FormField';
+import { FormField } from '../../components/forms/FormField';
 import { INPUT_PRESETS } from '../../components/forms/inputPresets';
 import { SubmitButton } from '../../components/ui/ActionFeedback';
-import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -40,22 +39,11 @@ export function PatientSignUpScreen({ route }: AuthScreenProps<'PatientSignUp'>)
       hasBackButton
       footer={<SubmitButton label={t('signUp.submit')} status={status} onPress={submit} />}
     >
-      <Card>
-        <FormField
-          control={control}
-          name="inviteCode"
-          label={t('field.inviteCode')}
-          hint={t('field.inviteCodeHint')}
-          {...INPUT_PRESETS.inviteCode}
-        />
-      </Card>
+      <InviteCodeCard control={control} />
       <PersonalDetailsCard control={control}>
         <FormField control={control} name="cpf" label="CPF" {...INPUT_PRESETS.cpf} />
       </PersonalDetailsCard>
-      <Card title={t('sharing.title')}>
-        <FactList facts={SHARING_FACTS} />
-        <FormCheckbox control={control} name="acceptsSharing" label={t('sharing.accept')} />
-      </Card>
+      <SharingConsentCard control={control} />
       <DisclaimerCard control={control} />
     </Screen>
   );

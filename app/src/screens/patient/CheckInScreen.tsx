@@ -1,5 +1,6 @@
 import { countCharacters, LIMITS } from '@entretempo/domain';
 import { useState, type ReactNode } from 'react';
+import { CheckInDetails } from '../../components/checkins/CheckInDetails';
 import { CrisisNotice } from '../../components/checkins/CrisisNotice';
 import { EmotionPicker } from '../../components/checkins/EmotionPicker';
 import { MoodPicker } from '../../components/checkins/MoodPicker';
@@ -21,7 +22,8 @@ export function CheckInScreen({ navigation }: PatientScreenProps<'CheckIn'>): Re
   const { t, formatDate } = useTranslator();
   const today = useToday();
   const link = useActiveLink().data;
-  const { savedEntry, values, hasUnsavedChanges, change, discard, save } = useCheckInEditor();
+  const { savedEntry, isLocked, isPrivate, values, hasUnsavedChanges, change, discard, save } =
+    useCheckInEditor();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isNoteTooLong = countCharacters(values.note) > LIMITS.checkInNote;
 
@@ -31,11 +33,26 @@ export function CheckInScreen({ navigation }: PatientScreenProps<'CheckIn'>): Re
     navigation.popTo('Tabs', { screen: 'Home' });
   });
 
+  if (savedEntry && isLocked) {
+    return (
+      <Screen title={t('checkIn.title')} hasBackButton>
+        <Notice
+          icon="lock"
+          title={t('error.check_in_locked')}
+          body={t('errorHint.check_in_locked')}
+        />
+        <Card>
+          <CheckInDetails entry={savedEntry} />
+        </Card>
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       title={t(savedEntry ? 'checkIn.edit' : 'checkIn.title')}
       subtitle={
-        link === null
+        isPrivate
           ? t('checkIn.private')
           : t('checkIn.sharedWith', { name: link?.psychologist_name ?? t('care.title') })
       }

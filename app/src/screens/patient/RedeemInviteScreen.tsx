@@ -1,10 +1,7 @@
 import { inviteRedemptionSchema } from '@entretempo/domain';
 import { useEffect, type ReactNode } from 'react';
-import { FactList, SHARING_FACTS } from '../../components/account/FactList';
-import { FormCheckbox, FormField } from '../../components/forms/FormField';
-import { INPUT_PRESETS } from '../../components/forms/inputPresets';
+import { InviteCodeCard, SharingConsentCard } from '../../components/account/RedemptionCards';
 import { SubmitButton } from '../../components/ui/ActionFeedback';
-import { Card } from '../../components/ui/Card';
 import { LiveScreen } from '../../components/ui/LiveScreen';
 import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -47,19 +44,8 @@ export function RedeemInviteScreen({ route, navigation }: PatientScreenProps<'In
       hasBackButton
       footer={<SubmitButton label={t('care.acceptInvite')} status={status} onPress={submit} />}
     >
-      <Card>
-        <FormField
-          control={control}
-          name="inviteCode"
-          label={t('field.inviteCode')}
-          hint={t('field.inviteCodeHint')}
-          {...INPUT_PRESETS.inviteCode}
-        />
-      </Card>
-      <Card title={t('sharing.title')}>
-        <FactList facts={SHARING_FACTS} />
-        <FormCheckbox control={control} name="acceptsSharing" label={t('sharing.accept')} />
-      </Card>
+      <InviteCodeCard control={control} />
+      <SharingConsentCard control={control} />
     </Screen>
   );
 }

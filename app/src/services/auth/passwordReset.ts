@@ -4,7 +4,7 @@ import { callFunction } from '../backend/callFunction';
 import { toErrorCode, withTimeout } from '../errors';
 
 export async function resetPassword(email: string, code: string, password: string): Promise<void> {
-  const client = getServices().backend.recovery;
+  const client = getServices().backend.transient;
   try {
     const { customToken } = await callFunction('verifyResetCode', { email, code }, client);
     await withTimeout(signInWithCustomToken(client.auth, customToken));

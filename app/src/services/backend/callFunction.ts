@@ -1,4 +1,9 @@
-import type { CallableInput, CallableName, CallableResult } from '@entretempo/domain';
+import {
+  CALLABLE_TIMEOUT_SECONDS,
+  type CallableInput,
+  type CallableName,
+  type CallableResult,
+} from '@entretempo/domain';
 import { httpsCallable } from 'firebase/functions';
 import { getServices } from '../appServices';
 import { withTimeout } from '../errors';
@@ -9,7 +14,9 @@ export async function callFunction<N extends CallableName>(
   input: CallableInput<N>,
   client: FirebaseClient = getServices().backend.main,
 ): Promise<CallableResult<N>> {
-  const request = httpsCallable<CallableInput<N>, CallableResult<N>>(client.functions, name)(input);
-  // Erasure is proportional to the history, so it keeps the SDK's timeout of 70 seconds.
+  const request = httpsCallable<CallableInput<N>, CallableResult<N>>(client.functions, name, {
+    timeout: CALLABLE_TIMEOUT_SECONDS * 1000,
+  })(input);
+  // Erasure is proportional to the history, so it is the only call that may take that long.
   return (await (name === 'eraseAccount' ? request : withTimeout(request))).data;
 }

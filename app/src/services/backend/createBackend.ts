@@ -12,8 +12,8 @@ export interface FirebaseClient {
 
 export interface Backend {
   main: FirebaseClient;
-  /** Holds the temporary session of a password reset, which must not sign the app in. */
-  recovery: FirebaseClient;
+  /** Holds the in-memory session of a sign-up or a password reset, without signing the app in. */
+  transient: FirebaseClient;
   /** Settings rather than an instance, so that Firestore loads only after sign-in. */
   firestoreSettings: FirestoreSettings;
 }
@@ -31,7 +31,7 @@ export function createBackend(
 ): Backend {
   return {
     main: createClient(initializeApp(options), authPersistence),
-    recovery: createClient(initializeApp(options, 'recovery'), inMemoryPersistence),
+    transient: createClient(initializeApp(options, 'transient'), inMemoryPersistence),
     firestoreSettings,
   };
 }

@@ -1,4 +1,4 @@
-import type { DeviceTime, Language } from '@entretempo/domain';
+import { DEFAULT_TIME_ZONE, type DeviceTime, type Language } from '@entretempo/domain';
 import { getCalendars, getLocales } from 'expo-localization';
 
 /** Returns the first supported language in the device's order of preference. */
@@ -11,7 +11,7 @@ export function getDeviceLanguage(): Language {
 }
 
 export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'America/Sao_Paulo';
+  return getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE;
 }
 
 export function getDeviceTime(): DeviceTime {

@@ -29,11 +29,10 @@ export function createKeyValueTable(
       return Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.value)]));
     },
     write: (key, value) =>
-      database.runAsync(`REPLACE INTO ${table} (user_id, key, value) VALUES (?, ?, ?)`, [
-        userId,
-        key,
-        JSON.stringify(value),
-      ]),
+      database.runAsync(
+        `REPLACE INTO ${table} (user_id, key, written_at, value) VALUES (?, ?, ?, ?)`,
+        [userId, key, Date.now(), JSON.stringify(value)],
+      ),
     remove: (key) =>
       database.runAsync(`DELETE FROM ${table} WHERE user_id = ? AND key = ?`, [userId, key]),
   };

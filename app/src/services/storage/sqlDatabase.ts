@@ -20,8 +20,14 @@ const MIGRATIONS = [
      changed_at INTEGER NOT NULL,
      UNIQUE (user_id, kind, record_id)
    );
-   CREATE TABLE drafts (user_id TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, UNIQUE (user_id, key));
-   CREATE TABLE cache (user_id TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, UNIQUE (user_id, key));`,
+   CREATE TABLE drafts (
+     user_id TEXT NOT NULL, key TEXT NOT NULL, written_at INTEGER NOT NULL, value TEXT NOT NULL,
+     UNIQUE (user_id, key)
+   );
+   CREATE TABLE cache (
+     user_id TEXT NOT NULL, key TEXT NOT NULL, written_at INTEGER NOT NULL, value TEXT NOT NULL,
+     UNIQUE (user_id, key)
+   );`,
 ];
 
 async function migrateSchema(database: SqlDatabase): Promise<void> {

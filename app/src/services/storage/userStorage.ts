@@ -1,3 +1,7 @@
+import { DAY_MS } from '@entretempo/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { reportCrash } from '../crashes/crashReporting';
 import { createOutboxTable, type OutboxTable } from '../sync/outboxTable';
 import { createKeyValueTable, type KeyValueTable } from './keyValueTable';
 import { openDatabaseFile } from './openDatabaseFile';
@@ -9,15 +13,18 @@ export interface UserStorage {
   outbox: OutboxTable;
 }
 
-const MAXIMUM_CACHE_ROWS = 600;
+/** Measured from the latest cache write, so that a device that stays offline keeps its cache. */
+const CACHE_RETENTION_MS = 14 * DAY_MS;
+const ERASURE_KEY_PREFIX = 'pendingErasure:';
 
 let openedDatabase: Promise<SqlDatabase | null> | undefined;
 
-/** Resolves to null when the file cannot be opened, as in a second browser tab. */
+/** Resolves to null when the file cannot be opened, which is expected only in a second browser tab. */
 function getDeviceDatabase(): Promise<SqlDatabase | null> {
   openedDatabase ??= openDatabaseFile('entretempo.db')
     .then(prepareDatabase)
-    .catch(() => {
+    .catch((error: unknown) => {
+      if (Platform.OS !== 'web') reportCrash(error);
       // The other tab may be closed by the time that sign-out has to erase the file.
       openedDatabase = undefined;
       return null;
@@ -36,21 +43,33 @@ export async function openUserStorage(userId: string): Promise<UserStorage | nul
   );
 }
 
-/** Removes the copies of server data that belong to anyone but `userId`, and the oldest of theirs. */
-export async function pruneServerCopies(userId: string | null): Promise<void> {
+/** Marks all of a user's rows for `pruneStorage`. The mark survives a crash and reaches other tabs. */
+export function requestErasure(userId: string): Promise<void> {
+  return AsyncStorage.setItem(ERASURE_KEY_PREFIX + userId, 'true');
+}
+
+/** Performs requested erasures, and removes other users' copies of server data and expired ones. */
+export async function pruneStorage(currentUserId: string | null): Promise<void> {
   const database = await getDeviceDatabase();
-  await database?.runAsync(`DELETE FROM outbox WHERE state = 'synced' AND user_id IS NOT ?`, [
-    userId,
+  if (!database) return;
+
+  for (const key of await AsyncStorage.getAllKeys()) {
+    const userId = key.slice(ERASURE_KEY_PREFIX.length);
+    if (!key.startsWith(ERASURE_KEY_PREFIX) || userId === currentUserId) continue;
+    for (const table of ['outbox', 'drafts'])
+      await database.runAsync(`DELETE FROM ${table} WHERE user_id = ?`, [userId]);
+    await AsyncStorage.removeItem(key);
+  }
+  await database.runAsync(`DELETE FROM outbox WHERE state = 'synced' AND user_id IS NOT ?`, [
+    currentUserId,
   ]);
-  await database?.runAsync(
-    'DELETE FROM cache WHERE user_id IS NOT ? OR rowid NOT IN (SELECT rowid FROM cache ORDER BY rowid DESC LIMIT ?)',
-    [userId, MAXIMUM_CACHE_ROWS],
+  await database.runAsync(
+    'DELETE FROM cache WHERE user_id IS NOT ? OR written_at < (SELECT MAX(written_at) FROM cache) - ?',
+    [currentUserId, CACHE_RETENTION_MS],
   );
 }
 
-export async function eraseUserStorage(userId: string): Promise<void> {
-  const database = await getDeviceDatabase();
-  for (const table of ['outbox', 'drafts', 'cache']) {
-    await database?.runAsync(`DELETE FROM ${table} WHERE user_id = ?`, [userId]);
-  }
+/** Call when the server confirms that the account still exists. */
+export function cancelErasure(userId: string): Promise<void> {
+  return AsyncStorage.removeItem(ERASURE_KEY_PREFIX + userId);
 }

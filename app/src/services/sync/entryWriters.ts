@@ -3,6 +3,12 @@ import {
   CHECK_IN_GRACE_DAYS,
   countDaysBetween,
   getDeviceDate,
+  getMergeRevision,
+  hasOverlongAnswer,
+  isOnEndedLink,
+  LIMITS,
+  mergeAnswers,
+  mergeCheckInValues,
   type ErrorCode,
   type Instant,
 } from '@entretempo/domain';
@@ -36,21 +42,34 @@ async function writeCheckIn(
   { id, payload }: OutboxEntry<'checkIn'>,
   context: WriteContext,
 ): WriteResult {
+  const { parent_revisions: parentRevisions = [], ...entry } = payload;
   const stored = await context.transaction.read('checkIns', id);
-  if (stored?.updated_at === payload.updated_at) return null;
-  if (stored && stored.updated_at > payload.updated_at) return 'superseded';
+  if (stored && [entry.updated_at, getMergeRevision(entry)].includes(stored.updated_at))
+    return null;
 
-  const today = getDeviceDate({
-    instant: context.now,
-    utcOffsetMinutes: payload.utc_offset_minutes,
-  });
-  if (countDaysBetween(payload.date, today) > CHECK_IN_GRACE_DAYS[stored ? 'edit' : 'create'])
+  const today = getDeviceDate({ instant: context.now, utcOffsetMinutes: entry.utc_offset_minutes });
+  if (countDaysBetween(entry.date, today) > CHECK_IN_GRACE_DAYS[stored ? 'edit' : 'create'])
     return 'too_late';
+  if (!stored) {
+    context.transaction.set('checkIns', id, {
+      ...entry,
+      ...getArrivalFields(entry.link_id, context),
+    });
+    return null;
+  }
+
+  if (stored.updated_at > entry.updated_at) return 'superseded';
+  if (isOnEndedLink(stored, context.activeLinkId)) return 'check_in_locked';
+  const values = parentRevisions.includes(stored.updated_at)
+    ? entry
+    : { ...mergeCheckInValues(stored, entry), updated_at: getMergeRevision(entry) };
+  if (values.note.length > LIMITS.checkInNote) return 'superseded';
 
   context.transaction.set('checkIns', id, {
-    ...payload,
-    ...getArrivalFields(payload.link_id, context),
-    created_at: (stored ?? payload).created_at,
+    ...entry,
+    ...values,
+    ...getArrivalFields(stored.link_id, context),
+    created_at: stored.created_at,
   });
   return null;
 }
@@ -70,34 +89,29 @@ async function writeGameSession(
 
 async function writeResponse(
   { id, payload }: OutboxEntry<'response'>,
-  { transaction, serverTime }: WriteContext,
+  { transaction, activeLinkId, serverTime }: WriteContext,
 ): WriteResult {
+  const { parent_revisions: parentRevisions = [], ...entry } = payload;
   const [stored, assignment] = await Promise.all([
     transaction.read('responses', id),
     transaction.read('assignments', id),
   ]);
-  if (stored?.updated_at === payload.updated_at)
+  if (stored?.updated_at === entry.updated_at)
     return stored.state === 'withheld' ? 'assignment_cancelled' : null;
   if (stored && stored.state !== 'draft') return 'already_submitted';
 
-  if (payload.state === 'draft') {
-    if (stored && stored.updated_at > payload.updated_at) return 'superseded';
-    // Keeps the items that were answered only on another device.
-    transaction.set('responses', id, {
-      ...payload,
-      answers: { ...stored?.answers, ...payload.answers },
-      received_at: serverTime,
-    });
-    return null;
+  const response = { ...entry, received_at: serverTime };
+  if (entry.state === 'draft' && stored && !parentRevisions.includes(stored.updated_at)) {
+    const [older, newer] = stored.updated_at < entry.updated_at ? [stored, entry] : [entry, stored];
+    response.answers = mergeAnswers(older.answers, newer.answers);
+    response.updated_at = getMergeRevision(newer);
+    if (hasOverlongAnswer(response.answers)) return 'superseded';
   }
+  const isCancelled = assignment?.status === 'cancelled' || assignment?.link_id !== activeLinkId;
+  if (entry.state === 'submitted' && isCancelled) response.state = 'withheld';
 
-  const isCancelled = assignment?.status === 'cancelled';
-  transaction.set('responses', id, {
-    ...payload,
-    state: isCancelled ? 'withheld' : 'submitted',
-    received_at: serverTime,
-  });
-  return isCancelled ? 'assignment_cancelled' : null;
+  transaction.set('responses', id, response);
+  return response.state === 'withheld' ? 'assignment_cancelled' : null;
 }
 
 async function writeNoteVersion(

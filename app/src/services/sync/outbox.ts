@@ -33,6 +33,11 @@ export function replaceRecord(records: OutboxRecord[], record: OutboxRecord): Ou
   return [...records.filter(({ kind, id }) => kind !== record.kind || id !== record.id), record];
 }
 
+/** Records with the same key must reach the server in save order. */
+function getOrderingKey(record: OutboxRecord): string {
+  return record.kind === 'noteVersion' ? record.payload.note_id : record.id;
+}
+
 export async function openOutbox(
   table: OutboxTable,
   { send, onChange, getNow }: OutboxOptions,
@@ -64,22 +69,22 @@ export async function openOutbox(
   async function sendPendingRecords(): Promise<void> {
     isFlushQueued = false;
     clearTimeout(retryTimer);
-    let hasFailed = false;
+    const failedKeys = new Set<string>();
 
     for (const record of records.filter(({ state }) => state === 'pending')) {
-      if (isClosed || !records.includes(record)) continue;
+      if (isClosed || !records.includes(record) || failedKeys.has(getOrderingKey(record))) continue;
       try {
         const refusal = await send(record);
         await updateState(record.revision, refusal ? 'refused' : 'synced', refusal);
       } catch (error) {
-        hasFailed = true;
+        failedKeys.add(getOrderingKey(record));
         // Any other failure may be specific to this record and must not block the rest.
         if (error instanceof AppError && error.code === 'unreachable') break;
       }
     }
 
-    failureCount = hasFailed ? failureCount + 1 : 0;
-    if (hasFailed && !isClosed)
+    failureCount = failedKeys.size > 0 ? failureCount + 1 : 0;
+    if (failureCount > 0 && !isClosed)
       retryTimer = setTimeout(flush, computeBackoffMs(failureCount, 1000, MINUTE_MS));
   }
 
