@@ -143,9 +143,12 @@ function buildGames(context: HistoryContext): SeedRecord[] {
   });
 }
 
-function buildConversation({ care, now, random, messageCount }: HistoryContext): SeedRecord[] {
-  return CONVERSATION_SAMPLE.slice(0, messageCount).map(([sender, kind, hoursAgo, body], index) => {
-    const createdAt = now - hoursAgo * HOUR_MS - drawInteger(random, HOUR_MS);
+function buildConversation({ care, today, random, messageCount }: HistoryContext): SeedRecord[] {
+  return CONVERSATION_SAMPLE.slice(0, messageCount).map(([sender, kind, daysAgo, body], index) => {
+    const createdAt =
+      toSampleInstant(shiftDate(today, -daysAgo), '15:00') +
+      index * HOUR_MS +
+      drawInteger(random, HOUR_MS);
     return buildMessageRecord(care, sender, body, {
       kind,
       created_at: createdAt,

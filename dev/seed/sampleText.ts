@@ -52,26 +52,26 @@ export const ANSWER_SAMPLES = [
 export const CONVERSATION_SAMPLE: [
   sender: Role,
   kind: MessageKind,
-  hoursAgo: number,
+  daysAgo: number,
   body: string,
 ][] = [
   [
     'psychologist',
     'text',
-    100,
+    4,
     'Olá! Deixei uma atividade curta para esta semana. Faça quando puder.',
   ],
-  ['patient', 'text', 98, 'Combinado, vou tentar hoje à noite.'],
+  ['patient', 'text', 4, 'Combinado, vou tentar hoje à noite.'],
   [
     'patient',
     'text',
-    30,
+    1,
     'Fiz ontem. Foi mais difícil do que eu pensava, podemos falar disso na sessão?',
   ],
   [
     'psychologist',
     'encouragement',
-    5,
+    1,
     'Claro que podemos. Que bom ver você reservando um tempo para si!',
   ],
 ];

@@ -10,7 +10,7 @@ import {
 } from '../../functions/src/progress/refreshProgress';
 import { seedLink, seedUser } from './accounts';
 import { buildHistory, type HistoryPlan } from './buildHistory';
-import { SAMPLE_TIME_ZONE, type Care } from './records';
+import { SAMPLE_TIME_ZONE, toSampleInstant, type Care } from './records';
 import { writeRecords } from './writeRecords';
 
 /** Writes a linked patient's history and derives its digests with the real server code. */
@@ -50,11 +50,10 @@ export async function seedPatient(
   await refreshThread(care.linkId);
 
   const earnedAt = now - Math.min(plan.dayCount, 5) * DAY_MS;
-  await recordCheckInDates(
-    care.patient.id,
-    checkInIds.map((id) => id.slice(-10)),
-    earnedAt,
-  );
+  const dates = checkInIds.map((id) => id.slice(-10)).sort();
+  for (const firstDate of dates.slice(0, 1))
+    await recordCheckInDates(care.patient.id, [firstDate], toSampleInstant(firstDate));
+  await recordCheckInDates(care.patient.id, dates, earnedAt - 2 * DAY_MS);
   await recountActivities(care.patient.id, earnedAt);
   for (const game of GAMES) await refreshBestScore(care.patient.id, game, earnedAt);
   return care;

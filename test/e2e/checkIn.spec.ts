@@ -140,6 +140,21 @@ test('the whole check-in can be done by keyboard', async () => {
     .toMatchObject([{ mood: 4, emotions: ['calm'], intensity: 0, note: 'ok' }]);
 });
 
+test('a double tap on Save does not activate the tab that appears under it', async () => {
+  await getRadio(page, 'Very bad').click();
+  await clickButton(page, 'Save check-in');
+  await expectText(page, 'Done');
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await expect(page.getByRole('tab', { selected: true })).toContainText('Home');
+});
+
+test('the slider lets a vertical touch drag scroll the page', async () => {
+  await getRadio(page, 'Good').click();
+  await page.getByRole('slider').click();
+  await expect(page.getByRole('slider')).toHaveCSS('touch-action', 'pan-y');
+});
+
 test('a sixth emotion is refused with the limit', async () => {
   await getRadio(page, 'Good').click();
   for (const emotion of ['Joy', 'Calm', 'Gratitude', 'Anxiety', 'Sadness', 'Anger'])

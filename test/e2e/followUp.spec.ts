@@ -18,6 +18,8 @@ import {
   getButton,
   getCheckbox,
   getRadio,
+  openTab,
+  signIn,
   test,
   WIDE,
 } from './fixtures';
@@ -34,7 +36,7 @@ test('7 check-ins in 14 days show 50% adherence, with the sum @check-9', async (
   await expect(getPatientRow(page)).toContainText('50%');
 
   await getPatientRow(page).click();
-  await clickButton(page, 'Adherence sum');
+  await clickButton(page, 'Adherence details');
   await expectText(page, '(7 + 0) ÷ (14 + 0) = 50%');
 });
 
@@ -122,6 +124,35 @@ test('on a wide screen, the keyboard searches without accents and opens the pati
   await getPatientRow(page, 'João Costa').press('Enter');
   await expect(page.getByRole('heading', { name: 'João Costa' })).toBeVisible();
   await expect(getPatientRow(page, 'João Costa')).toBeFocused();
+});
+
+test('a dialog closes when browser navigation leaves its patient', async ({ openDevice }) => {
+  await seedMoods(care, '2');
+  const page = await openDevice(care.psychologist, WIDE);
+  await getPatientRow(page).click();
+  await clickButton(page, 'Message');
+  await expect(page).toHaveURL(/messages/);
+  await page.goBack();
+  await clickButton(page, 'Review');
+  await page.goForward();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('browser Back after a sidebar switch stays in the app', async ({ openDevice }) => {
+  const page = await openDevice(care.psychologist, WIDE);
+  await getPatientRow(page).click();
+  await openTab(page, 'Library');
+  await expect(page).toHaveURL('/library');
+  await page.goBack();
+  await expect(getPatientRow(page)).toBeVisible();
+});
+
+test('a patient URL opened while signed out is shown after sign-in', async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.goto(`/patients/${care.linkId}`);
+  await clickButton(page, 'Sign in');
+  await signIn(page, care.psychologist);
+  await expect(page.getByRole('heading', { name: 'Paula Teste' })).toBeVisible();
 });
 
 test('arrow keys read each day of the chart', async ({ openDevice }) => {

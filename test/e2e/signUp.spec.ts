@@ -103,6 +103,17 @@ test('wrong and expired codes get their own messages and can be corrected', asyn
   await expectText(page, 'How are you?');
 });
 
+test('a returning patient signs in from the invite link and finds the code filled in', async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await page.goto('/invite?code=ACDE2345');
+  await clickButton(page, 'I have an account');
+  await submitSignIn(page, await seedUser('patient'));
+  await expect(getButton(page, 'Accept invitation')).toBeVisible();
+  await expect(getField(page, 'Invite code')).toHaveValue('ACDE2345');
+});
+
 test('a wrong password is reported on the form', async ({ openDevice }) => {
   const page = await openDevice();
   await clickButton(page, 'Sign in');

@@ -1,4 +1,4 @@
-import { DISMISSAL_PREFIX, useDraftStore, writeDraft } from '../stores/drafts';
+import { useDraftStore, writeDraft } from '../stores/drafts';
 
 export interface Draft<T> {
   value: T | undefined;
@@ -24,6 +24,6 @@ export function useDraft<T>(key: string): Draft<T> {
 
 /** Remembers on this device which hints the user has closed. */
 export function useDismissals(): { dismissedIds: string[]; dismiss(id: string): void } {
-  const { value: dismissedIds = [], write } = useDraft<string[]>(`${DISMISSAL_PREFIX}hints`);
+  const { value: dismissedIds = [], write } = useDraft<string[]>('dismissedHints');
   return { dismissedIds, dismiss: (id) => write([...dismissedIds, id]) };
 }

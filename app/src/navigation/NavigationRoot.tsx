@@ -1,15 +1,17 @@
 import {
   DarkTheme,
   DefaultTheme,
+  getStateFromPath,
   NavigationContainer,
   useNavigationContainerRef,
-  type LinkingOptions,
   type ParamListBase,
+  type PathConfigMap,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppearance } from '../hooks/useAppearance';
+import { setNextPath, useNextPathStore } from '../stores/nextPath';
 
 export interface CurrentRoute {
   name: string;
@@ -17,14 +19,18 @@ export interface CurrentRoute {
 }
 
 interface NavigationRootProps<Routes extends ParamListBase> {
-  paths: LinkingOptions<Routes>['config'];
+  paths: { initialRouteName: keyof Routes & string; screens: PathConfigMap<Routes> };
   /** Rendered to the left of the navigator on wide screens; it persists across routes. */
   renderSidePanes(route: CurrentRoute): ReactNode;
   children: ReactNode;
 }
 
-/** The launch URL belongs to the first navigator. After sign-in or sign-out it is stale. */
-let isLaunchUrlConsumed = false;
+/** A path that this navigator lacks may be one that needs a sign-in, so the next navigator gets it. */
+const resolvePath: typeof getStateFromPath = (path, options) => {
+  const state = getStateFromPath(path, options);
+  if (!state) setNextPath(path);
+  return state;
+};
 
 export function NavigationRoot<Routes extends ParamListBase>({
   paths,
@@ -35,12 +41,15 @@ export function NavigationRoot<Routes extends ParamListBase>({
   const container = useNavigationContainerRef<Routes>();
   const [route, setRoute] = useState<CurrentRoute>();
   const trackRoute = (): void => setRoute(container.getCurrentRoute() as CurrentRoute | undefined);
+  const [initialPath] = useState(() => useNextPathStore.getState().nextPath);
   const [initialState] = useState(() =>
-    isLaunchUrlConsumed ? { routes: [{ name: String(paths?.initialRouteName) }] } : undefined,
+    initialPath === null
+      ? undefined
+      : (getStateFromPath(initialPath, paths) ?? getStateFromPath('/', paths)),
   );
   useEffect(() => {
-    isLaunchUrlConsumed = true;
-  }, []);
+    if (useNextPathStore.getState().nextPath === initialPath) setNextPath('/');
+  }, [initialPath]);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
@@ -48,7 +57,7 @@ export function NavigationRoot<Routes extends ParamListBase>({
       ref={container}
       initialState={initialState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-      linking={{ prefixes: [createURL('/')], config: paths }}
+      linking={{ prefixes: [createURL('/')], config: paths, getStateFromPath: resolvePath }}
       // A fixed title keeps names out of the browser history.
       documentTitle={{ formatter: () => 'Entretempo' }}
       onReady={trackRoute}

@@ -16,6 +16,7 @@ import { RedeemInviteScreen } from '../screens/patient/RedeemInviteScreen';
 import { SettingsScreen } from '../screens/shared/SettingsScreen';
 import { PATIENT_DESTINATIONS, SETTINGS_DESTINATION, type TabName } from './destinations';
 import { NavigationRoot } from './NavigationRoot';
+import { openTab } from './openTab';
 import {
   SHARED_PATHS,
   usePatientNavigation,
@@ -70,7 +71,7 @@ function PatientSidebar({ currentRouteName }: { currentRouteName: string }): Rea
 
   function openDestination(name: TabName): void {
     if (name === 'Settings') navigation.navigate('Settings', undefined, { pop: true });
-    else navigation.navigate('Tabs', { screen: name as keyof PatientTabRoutes }, { pop: true });
+    else openTab(navigation, name);
   }
 
   return (

@@ -15,6 +15,7 @@ import { TemplateScreen } from '../screens/psychologist/TemplateScreen';
 import { SettingsScreen } from '../screens/shared/SettingsScreen';
 import { PSYCHOLOGIST_DESTINATIONS } from './destinations';
 import { NavigationRoot, type CurrentRoute } from './NavigationRoot';
+import { openTab } from './openTab';
 import {
   SHARED_PATHS,
   usePsychologistNavigation,
@@ -80,13 +81,7 @@ function SidePanes({ route }: { route: CurrentRoute }): ReactNode {
         destinations={PSYCHOLOGIST_DESTINATIONS}
         currentRouteName={route.name}
         unreadCount={useUnreadCount()}
-        onSelect={(name) =>
-          navigation.navigate(
-            'Tabs',
-            { screen: name as keyof PsychologistTabRoutes },
-            { pop: true },
-          )
-        }
+        onSelect={(name) => openTab(navigation, name)}
       />
       {ListPane && (
         <View className="w-[30%] min-w-[372px] max-w-[420px] border-r border-border">

@@ -8,8 +8,17 @@ interface DraftState {
   persistedValues: Record<string, unknown>;
 }
 
-/** Keys with this prefix record a closed hint, not text that the user could lose. */
-export const DISMISSAL_PREFIX = 'dismissed:';
+/** The key of a draft that holds the user's work is one of these, optionally followed by `:id`. */
+const DRAFT_KINDS = [
+  'checkIn',
+  'answers',
+  'message',
+  'unconfirmedMessages',
+  'newNote',
+  'note',
+  'review',
+  'template',
+] as const;
 
 export const useDraftStore = create<DraftState>(() => ({ values: {}, persistedValues: {} }));
 
@@ -38,8 +47,9 @@ export function writeDraft(key: string, value: unknown): void {
   );
 }
 
-export function countDrafts({ values }: DraftState): number {
-  return Object.entries(values).filter(
-    ([key, value]) => value !== undefined && !key.startsWith(DISMISSAL_PREFIX),
-  ).length;
+/** Returns one element per draft. */
+export function listDraftKinds({ values }: DraftState): (typeof DRAFT_KINDS)[number][] {
+  return Object.keys(values)
+    .filter((key) => values[key] !== undefined)
+    .flatMap((key) => DRAFT_KINDS.filter((kind) => kind === key.split(':')[0]));
 }

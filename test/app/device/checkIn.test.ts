@@ -53,8 +53,8 @@ describe('the crisis notice of mood 1', () => {
   });
 
   test.each([
-    ['Ligar CVV 188', 'tel:188'],
-    ['Ligar SAMU 192', 'tel:192'],
+    ['Ligar: CVV 188', 'tel:188'],
+    ['Ligar: SAMU 192', 'tel:192'],
   ])('"%s" opens %s, offline too', async (label, url) => {
     await pressButton(label);
     expect(Linking.openURL).toHaveBeenCalledWith(url);

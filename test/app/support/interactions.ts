@@ -7,8 +7,11 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressControl(role, name) {
-  await fireEvent.press(screen.getByRole(role, { name }));
+let pressCount = 0;
+
+/** Nothing is laid out here, so each press gets its own position unless `pageY` is given. */
+export async function pressControl(role, name, pageY = (pressCount += 1) * 100) {
+  await fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { pageX: 0, pageY } });
   await advanceTime(0);
 }
 

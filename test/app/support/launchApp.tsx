@@ -2,6 +2,7 @@ import { render } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { createApp } from '../../../app/src/createApp';
 import { deviceNotificationGateway } from '../../../app/src/services/device/deviceNotificationGateway';
+import { setNextPath } from '../../../app/src/stores/nextPath';
 import { usePreferences } from '../../../app/src/stores/preferences';
 import { signOutAndErase } from '../../../app/src/stores/session';
 import { useToastStore } from '../../../app/src/stores/toast';
@@ -41,6 +42,7 @@ export async function launchApp(user, path = '', window = PHONE_WINDOW) {
   Linking.getInitialURL.mockResolvedValue(`entretempo://${path}`);
   setCurrentUser(user);
   await advanceTime(0);
+  setNextPath(null);
   await render(<App />);
   await advanceTime(0);
 }

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useAction } from '../../hooks/useAction';
 import { useUnsentRecords } from '../../hooks/useOutboxRecords';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useUser } from '../../hooks/useUser';
-import { countDrafts, useDraftStore } from '../../stores/drafts';
+import { listDraftKinds, useDraftStore } from '../../stores/drafts';
 import { signOutAndErase, useSessionStore } from '../../stores/session';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -11,7 +12,14 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 export function SignOutButton(): ReactNode {
   const { t } = useTranslator();
   const userId = useUser().id;
-  const unsentCount = useUnsentRecords().length + useDraftStore(countDrafts);
+  const descriptions = [
+    ...useUnsentRecords().map(({ kind }) => t(`sync.kind.${kind}`)),
+    ...useDraftStore(useShallow(listDraftKinds)).map((kind) => t(`draftKind.${kind}`)),
+  ];
+  const unsentCount = descriptions.length;
+  const warning = [t('signOut.body', { count: unsentCount }), ...new Set(descriptions)].join(
+    '\n• ',
+  );
   const hasStorage = useSessionStore((session) => session.hasStorage);
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useAction(() => signOutAndErase(userId));
@@ -27,7 +35,7 @@ export function SignOutButton(): ReactNode {
       {isConfirming && (
         <ConfirmDialog
           title={t('signOut.title')}
-          body={hasStorage ? t('signOut.body', { count: unsentCount }) : t('signOut.unknownBody')}
+          body={hasStorage ? warning : t('signOut.unknownBody')}
           label={t('signOut.confirm')}
           onConfirm={signOut.run}
           onClose={() => setIsConfirming(false)}

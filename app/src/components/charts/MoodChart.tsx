@@ -66,6 +66,7 @@ export function MoodChart({ checkIns, range, sessionDates = [] }: MoodChartProps
             initialValue: lastIndex,
             onChange: setSelectedIndex,
           })}
+          className="web:!touch-pan-y"
           style={{ height: CHART_HEIGHT }}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           onPointerMove={({ nativeEvent }) => selectAt(nativeEvent.offsetX)}

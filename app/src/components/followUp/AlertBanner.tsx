@@ -34,6 +34,7 @@ export function AlertBanner({
   if (summary.episodes.length === 0) return null;
 
   const tone = getTriageGroup(summary) === 'attention' ? 'alert' : 'watch';
+  const silentSince = summary.indicators.lastCheckIn ?? summary.linked_on;
   const review = needsReview(summary) ? null : summary.episodes[0]?.review;
 
   return (
@@ -53,7 +54,7 @@ export function AlertBanner({
                   {isAlertReason(reason)
                     ? t('alert.since', {
                         reason: t(`reason.${reason}.name`),
-                        date: formatDate(opened_on),
+                        date: formatDate(reason === 'silence' ? silentSince : opened_on),
                       })
                     : t(`reason.${reason}.name`)}
                 </Text>

@@ -81,7 +81,7 @@ export function ReviewDialog({
 
   return (
     <Dialog
-      title={t('review.title')}
+      title={t('review.title', { name: summary.patient_name })}
       onClose={onClose}
       footer={
         <>

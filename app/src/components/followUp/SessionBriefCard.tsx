@@ -22,6 +22,7 @@ import { useToday } from '../../stores/device';
 import { MoodFace } from '../checkins/MoodFace';
 import { Badge, BadgeRow } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { ExpandableText } from '../ui/ExpandableText';
 import { Figure, FigureRow } from '../ui/Figure';
 import { LiveContent } from '../ui/LiveContent';
 import { Text } from '../ui/Text';
@@ -64,7 +65,7 @@ function LowestDay({ patientId, day }: { patientId: string; day: DatedMood }): R
             t(`mood.${day.mood}`),
           ])}
         </Text>
-        {note ? <Text variant="small">{`“${note}”`}</Text> : null}
+        {note ? <ExpandableText variant="small" text={`“${note}”`} lineCount={3} /> : null}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { countCharacters, LIMITS, type MessageKind } from '@entretempo/domain';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Platform, ScrollView, View, type TextInputKeyPressEvent } from 'react-native';
+import { useAppearance } from '../../hooks/useAppearance';
 import { useDraft } from '../../hooks/useDraft';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useIsConnected, useUser } from '../../hooks/useUser';
@@ -29,13 +30,16 @@ export function Composer({
   const isConnected = useIsConnected();
   const draftKey = `message:${linkId}`;
   const draft = useDraft<MessageDraft>(draftKey);
-  const { kind, text } = draft.value ?? { kind: 'text', text: '' };
+  const [blankKind, setBlankKind] = useState<MessageKind>('text');
+  const { kind, text } = draft.value ?? { kind: blankKind, text: '' };
+  const sendsOnEnter = useAppearance().isWide && Platform.OS === 'web';
   const isEncouragement = kind === 'encouragement';
   const characterCount = countCharacters(text);
   const canSend = isConnected && characterCount > 0 && characterCount <= LIMITS.message;
 
   function changeDraft(next: MessageDraft): void {
-    if (next.kind === 'text' && next.text === '') draft.clear();
+    setBlankKind(next.kind);
+    if (next.text === '') draft.clear();
     else draft.write(next);
   }
 
@@ -43,7 +47,14 @@ export function Composer({
     // The second tap of a double tap can arrive before the re-render.
     if (!readDraft(draftKey)) return;
     onSend(kind, text);
-    draft.clear();
+    changeDraft({ kind: 'text', text: '' });
+  }
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
+    if (!sendsOnEnter || key !== 'Enter' || shiftKey) return;
+    event.preventDefault();
+    if (canSend) sendDraft();
   }
 
   return (
@@ -90,6 +101,7 @@ export function Composer({
             lines={[1, 5]}
             characterLimit={LIMITS.message}
             value={text}
+            onKeyPress={handleKeyPress}
             onChangeText={(nextText) => changeDraft({ kind, text: nextText })}
           />
         </View>

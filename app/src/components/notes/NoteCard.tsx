@@ -13,8 +13,8 @@ import { Badge, BadgeRow } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmButton } from '../ui/ConfirmDialog';
+import { ExpandableText } from '../ui/ExpandableText';
 import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
 import { createEditDraft, NoteComposer, type NoteDraft } from './NoteComposer';
 import { NoteVersionsDialog } from './NoteVersionsDialog';
 
@@ -25,6 +25,7 @@ export function NoteCard({ note }: { note: Stored<ClinicalNote> }): ReactNode {
   const draftKey = `note:${note.id}`;
   const draft = useDraft<NoteDraft>(draftKey);
   const conflictingBody = useLiveDocument('noteVersions', note.conflict_version_id).data?.body;
+  const [hasStartedEditing, setHasStartedEditing] = useState(false);
   const [showsVersions, setShowsVersions] = useState(false);
 
   const setDeleted = (isDeleted: boolean): Promise<void> =>
@@ -32,6 +33,7 @@ export function NoteCard({ note }: { note: Stored<ClinicalNote> }): ReactNode {
   const restoration = useAction(() => setDeleted(false));
 
   function startEditing(): void {
+    setHasStartedEditing(true);
     // After a conflict the editor opens with both texts, for the author to merge.
     draft.write(
       createEditDraft({ ...note, body: [note.body, conflictingBody].filter(Boolean).join('\n\n') }),
@@ -39,7 +41,15 @@ export function NoteCard({ note }: { note: Stored<ClinicalNote> }): ReactNode {
   }
 
   if (draft.value)
-    return <NoteComposer linkId={note.link_id} draftKey={draftKey} label={t('note.edit')} />;
+    return (
+      <NoteComposer
+        linkId={note.link_id}
+        draftKey={draftKey}
+        title={t('note.edit')}
+        autoFocus={hasStartedEditing}
+        label={t('note.edit')}
+      />
+    );
 
   return (
     <Card>
@@ -52,7 +62,7 @@ export function NoteCard({ note }: { note: Stored<ClinicalNote> }): ReactNode {
         {note.review && <Badge tone="subtle" label={t(`reviewAction.${note.review.action}`)} />}
         <SyncBadge kind="noteVersion" id={note.version_id} />
       </BadgeRow>
-      {note.body !== '' && <Text selectable>{note.body}</Text>}
+      {note.body !== '' && <ExpandableText text={note.body} lineCount={8} />}
       {note.conflict_version_id !== null && (
         <Notice tone="watch" icon="git-branch" title={t('note.conflict')} body={conflictingBody} />
       )}

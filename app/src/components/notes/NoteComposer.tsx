@@ -4,7 +4,6 @@ import {
   LIMITS,
   pickNoteContent,
   type ClinicalNote,
-  type LocalDate,
   type NoteContent,
   type Stored,
 } from '@entretempo/domain';
@@ -29,13 +28,11 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { DiscardButton } from '../ui/DiscardButton';
-import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 export interface NoteDraft {
   target: NoteTarget;
   content: NoteContent;
-  changedOn?: LocalDate;
 }
 
 export function createEditDraft(note: Stored<ClinicalNote>): NoteDraft {
@@ -46,57 +43,53 @@ interface NoteComposerProps {
   linkId: string;
   /** The draft under this key is edited; without one, a new note begins. */
   draftKey: string;
+  title: string;
   label: string;
   autoFocus?: boolean;
 }
 
-export function NoteComposer({ linkId, draftKey, label, autoFocus }: NoteComposerProps): ReactNode {
+export function NoteComposer({
+  linkId,
+  draftKey,
+  title,
+  label,
+  autoFocus,
+}: NoteComposerProps): ReactNode {
   const { t } = useTranslator();
   const today = useToday();
   const scope = useNoteScope(linkId);
   const draft = useDraft<NoteDraft>(draftKey);
-  const [error, setError] = useState<string>();
-  // A blank draft from an earlier day must not set the date of today's note.
-  const isAbandoned =
-    draft.value?.content.body === '' &&
-    draft.value.target.parentIds.length === 0 &&
-    draft.value.changedOn !== today;
-  const content = (isAbandoned ? undefined : draft.value?.content) ?? {
-    kind: 'session',
-    date: today,
-    body: '',
-    review: null,
-    is_deleted: false,
-  };
+
+  // The kind and date of a new note become a draft only once it has text.
+  const [blankContent, setBlankContent] = useState<NoteContent>();
+  const content = draft.value?.content ??
+    blankContent ?? {
+      kind: 'session',
+      date: today,
+      body: '',
+      review: null,
+      is_deleted: false,
+    };
   const characterCount = countCharacters(content.body);
 
   function changeContent(changes: Partial<NoteContent>): void {
-    setError(undefined);
-    draft.write({
-      target: reviseNoteTarget(draft.value?.target ?? createNoteTarget()),
-      content: { ...content, ...changes },
-      changedOn: today,
-    });
+    const target = reviseNoteTarget(draft.value?.target ?? createNoteTarget());
+    const nextContent = { ...content, ...changes };
+    const isBlankNewNote = nextContent.body === '' && target.parentIds.length === 0;
+    setBlankContent(isBlankNewNote ? nextContent : undefined);
+    if (isBlankNewNote) draft.clear();
+    else draft.write({ target, content: nextContent });
   }
 
   const submission = useAction(async () => {
-    if (!draft.value || (characterCount === 0 && !content.review))
-      return setError(t('note.bodyRequired'));
+    if (!draft.value) return;
     await saveNote(scope, draft.value.target, content);
     draft.clear();
     showToast(t('note.saved'));
   });
 
   return (
-    <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Badge icon="lock" label={t('note.private')} />
-        {draft.value && (
-          <Text variant="caption" tone="subtle">
-            {t(draft.isPersisted ? 'draft.saved' : 'status.draft')}
-          </Text>
-        )}
-      </View>
+    <Card title={title} accessory={<Badge icon="lock" label={t('note.private')} />}>
       {content.kind !== 'alert_review' && (
         <ChipGroup
           label={t('note.kind')}
@@ -109,12 +102,13 @@ export function NoteComposer({ linkId, draftKey, label, autoFocus }: NoteCompose
       <TextField
         label={label}
         hidesLabel
+        hint={draft.value && t(draft.isPersisted ? 'draft.saved' : 'status.draft')}
         placeholder={t('note.placeholder')}
         autoFocus={autoFocus}
         readOnly={submission.isBusy}
         lines={[4, 16]}
         characterLimit={LIMITS.clinicalNote}
-        error={error}
+
         value={content.body}
         onChangeText={(body) => changeContent({ body })}
       />
@@ -129,7 +123,9 @@ export function NoteComposer({ linkId, draftKey, label, autoFocus }: NoteCompose
           label={t('note.save')}
           size="small"
           isBusy={submission.isBusy}
-          disabled={characterCount > LIMITS.clinicalNote}
+          disabled={
+            characterCount > LIMITS.clinicalNote || (characterCount === 0 && !content.review)
+          }
           onPress={submission.run}
         />
       </View>

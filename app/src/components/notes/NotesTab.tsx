@@ -52,9 +52,11 @@ function SearchResults({
 /** Each increase of `focusCount` moves the focus to the composer. */
 export function NotesTab({
   linkId,
+  patientName,
   focusCount,
 }: {
   linkId: string;
+  patientName: string;
   focusCount: number;
 }): ReactNode {
   const { t } = useTranslator();
@@ -82,6 +84,7 @@ export function NotesTab({
         key={focusCount}
         linkId={linkId}
         draftKey={`newNote:${linkId}`}
+        title={t('note.about', { name: patientName })}
         label={t('note.text')}
         autoFocus={focusCount > 0}
       />

@@ -42,8 +42,11 @@ function buildTable(
   title: string,
   headings: string[],
   rows: TableRow[],
+  patientName: string,
   { t }: Translator,
 ): Markup {
+  // The heading row repeats on every page, so it also identifies a loose sheet.
+  const pageMark = html`<span>${patientName} · ${t('report.confidential')}</span>`;
   if (rows.length === 0)
     return html`<h2>${title}</h2>
       <p class="subtle">${t('report.nothing')}</p>`;
@@ -51,7 +54,7 @@ function buildTable(
     <table>
       <thead>
         <tr>
-          ${headings.map((heading) => html`<th>${heading}</th>`)}
+          ${headings.map((heading, index) => html`<th>${heading}${index === headings.length - 1 && pageMark}</th>`)}
         </tr>
       </thead>
       <tbody>
@@ -174,12 +177,14 @@ export function buildReport(input: ReportInput, translator: Translator): string 
       t('patientTab.checkIns'),
       [t('note.date'), t('insights.mood'), t('report.entry')],
       checkIns.map((checkIn) => buildCheckInRow(checkIn, translator)),
+      summary.patient_name,
       translator,
     )}
     ${buildTable(
       t('patientTab.activities'),
       [t('assign.dueDate'), t('report.status'), t('assign.activity')],
       assignments.map((assignment) => buildAssignmentRow(assignment, summary, translator)),
+      summary.patient_name,
       translator,
     )}
     ${
@@ -188,6 +193,7 @@ export function buildReport(input: ReportInput, translator: Translator): string 
         t('report.notes'),
         [t('note.date'), t('note.kind'), t('note.text')],
         notes.map((note) => buildNoteRow(note, translator)),
+        summary.patient_name,
         translator,
       )
     }

@@ -15,7 +15,9 @@ const STYLES = `
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   th, td { padding: 5pt 8pt 5pt 0; border-bottom: 0.5pt solid ${colors.border}; text-align: left; vertical-align: top; }
   th { color: ${colors.subtle}; font-size: 9pt; }
-  th:not(:last-child) { width: 19%; }
+  col { width: 19%; }
+  col + col { width: 15%; }
+  th span { float: right; font-weight: normal; }
   tr { break-inside: avoid; }
   footer { margin-top: 18pt; font-size: 9pt; }
   .subtle { color: ${colors.subtle}; }

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../hooks/useAppearance';
@@ -23,6 +24,10 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
   const { t } = useTranslator();
   const { isWide } = useAppearance();
   const insets = useSafeAreaInsets();
+
+  // Browser navigation can change the screen behind a modal, for example to another patient.
+  const screenNavigation = use(NavigationContext);
+  useEffect(() => screenNavigation?.addListener('blur', onClose), [screenNavigation, onClose]);
 
   return (
     <Modal

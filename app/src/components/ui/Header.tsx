@@ -97,7 +97,7 @@ export function Header({
                 variant={isCondensed ? 'heading' : 'title'}
                 role="heading"
                 tone={isWide ? 'text' : 'on-header'}
-                numberOfLines={isCondensed ? 2 : undefined}
+                numberOfLines={isCondensed ? 2 : 4}
               >
                 {title}
               </Text>

@@ -67,7 +67,7 @@ export function ScaleSlider({ label, value, onChange }: ScaleSliderProps): React
             onChange,
           })}
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - THUMB_SIZE)}
-          className="h-11 justify-center rounded-control px-3.5 web:cursor-pointer"
+          className="h-11 justify-center rounded-control px-3.5 web:cursor-pointer web:!touch-pan-y"
         >
           <ProgressBar fraction={fraction} />
           {value !== null && (

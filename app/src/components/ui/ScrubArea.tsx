@@ -6,7 +6,10 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-/** Reports the x position of a tap or a horizontal drag. A vertical drag still scrolls the page. */
+/**
+ * Reports the x position of a tap or a horizontal drag. For a vertical drag to scroll the page in a
+ * browser, the child needs `web:!touch-pan-y`: gesture-handler sets `touch-action: none` on it.
+ */
 export function ScrubArea({
   onScrub,
   children,
@@ -27,9 +30,5 @@ export function ScrubArea({
     maxDistance: 12,
     onActivate: reportPosition,
   });
-  return (
-    <GestureDetector gesture={useCompetingGestures(pan, tap)} touchAction="pan-y">
-      {children}
-    </GestureDetector>
-  );
+  return <GestureDetector gesture={useCompetingGestures(pan, tap)}>{children}</GestureDetector>;
 }

@@ -53,7 +53,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       className={clsx(
-        'max-w-full',
+        'min-w-0 max-w-full',
         VARIANTS[variant].className,
         WEIGHT_CLASSES[weight],
         TONE_CLASSES[tone],

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Animated, Platform, Pressable, type PressableProps, type ViewStyle } from 'react-native';
 import { useAppearance } from '../../hooks/useAppearance';
 import { playHaptic } from '../../services/device/haptics';
+import { isStrayTap } from './strayTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'children' | 'style'> {
   onPress(): void;
@@ -64,7 +65,8 @@ export function Touchable({
         onPressIn={() => showPressed(true)}
         onPressOut={() => showPressed(false)}
         onKeyDown={handleKeyDown}
-        onPress={() => {
+        onPress={(event) => {
+          if (isStrayTap(scale, event)) return;
           playHaptic('tap');
           onPress();
         }}

@@ -35,6 +35,7 @@ export const authMessages = {
     'Follow your patients between sessions.',
     'Acompanhe seus pacientes entre as sessões.',
   ],
+  'signUp.haveAccount': ['I have an account', 'Já tenho conta'],
   'signUp.details': ['Your details', 'Seus dados'],
   'signUp.beforeYouStart': ['Before you start', 'Antes de começar'],
   'signUp.acceptDisclaimer': ['I have read and accept this notice', 'Li e aceito este aviso'],

@@ -68,8 +68,8 @@ export const checkInMessages = {
     'Entretempo is not an emergency service, and nobody watches entries or messages live. If you are at risk or need to talk now, contact local emergency help.',
     'O Entretempo não é um serviço de emergência, e ninguém acompanha registros ou mensagens em tempo real. Se você está em risco ou precisa conversar agora, procure ajuda de emergência.',
   ],
-  'crisis.callCvv': ['Call CVV 188', 'Ligar CVV 188'],
-  'crisis.callSamu': ['Call SAMU 192', 'Ligar SAMU 192'],
+  'crisis.callCvv': ['Call CVV 188', 'Ligar: CVV 188'],
+  'crisis.callSamu': ['Call SAMU 192', 'Ligar: SAMU 192'],
   'help.open': ['I need help now', 'Preciso de ajuda agora'],
   'help.title': ['Help now', 'Ajuda agora'],
   'help.notMonitored': [
@@ -103,7 +103,7 @@ export const checkInMessages = {
     { one: '1 day in a row', other: '%{count} days in a row' },
     { one: '1 dia de sequência', other: '%{count} dias seguidos' },
   ],
-  'streak.nextTarget': ['Next achievement: %{target}', 'Próxima conquista: %{target}'],
+  'streak.nextTarget': ['Next achievement: %{target} days', 'Próxima conquista: %{target} dias'],
   'streak.longest': ['Longest: %{value}', 'Maior sequência: %{value}'],
   'chart.label': ['Mood by day, from 1 to 5', 'Humor por dia, de 1 a 5'],
   'chart.overview': [
@@ -129,8 +129,8 @@ export const checkInMessages = {
   'progress.checkInNow': ['Check in now', 'Fazer check-in'],
   'progress.calendar': ['Check-in calendar', 'Calendário de check-ins'],
   'progress.emptyMonth': [
-    'Days with a check-in show their face here.',
-    'Os dias com check-in mostram seu rosto aqui.',
+    'Days with a check-in show your mood here.',
+    'Os dias com check-in mostram seu humor aqui.',
   ],
   'progress.monthUnavailable': [
     'This month will load when you are back online.',

@@ -56,20 +56,20 @@ export const followUpMessages = {
   'reason.silence.short': ['No check-in for %{count} days', 'Sem check-in há %{count} dias'],
   'reason.silence.long': ['%{count} days without a check-in', '%{count} dias sem nenhum registro'],
   'reason.very_low_day.name': ['Very low day', 'Dia muito difícil'],
-  'reason.very_low_day.short': ['Mood 1 on %{date}', 'Humor 1 em %{date}'],
-  'reason.very_low_day.long': ['Latest mood 1 on %{date}', 'Último humor 1 em %{date}'],
+  'reason.very_low_day.short': ['Mood 1 on %{date}', 'Humor 1 · %{date}'],
+  'reason.very_low_day.long': ['Latest mood 1 on %{date}', 'Último humor 1: %{date}'],
   'reason.mood_drop.name': ['Mood drop', 'Queda de humor'],
   'reason.mood_drop.short': ['Down %{drop} this week', 'Queda de %{drop} na semana'],
   'reason.mood_drop.long': [
     'Weekly average from %{previous} to %{average}',
     'Média semanal de %{previous} para %{average}',
   ],
-  'alert.since': ['%{reason} · alert of %{date}', '%{reason} · alerta de %{date}'],
+  'alert.since': ['%{reason} since %{date}', '%{reason} desde %{date}'],
   'alert.history': ['Alert history', 'Histórico de alertas'],
   'alert.ongoing': ['ongoing', 'em aberto'],
   'alert.explanation': [
     'Alerts: a 7-day average mood of 2 or lower, or 3 days without a check-in. Watch: a mood 1, or a weekly drop of 1.0 or more. They are prompts to look, not diagnoses.',
-    'Alertas: humor médio de 2 ou menos em 7 dias, ou 3 dias sem check-in. Observar: um humor 1, ou queda semanal de 1,0 ou mais. São convites a olhar, não diagnósticos.',
+    'Alertas: humor médio de 2 ou menos em 7 dias, ou 3 dias sem check-in. Observar: um humor 1, ou queda semanal de 1,0 ou mais. São sinais de atenção, não diagnósticos.',
   ],
   'alert.emptyTitle': ['No alerts so far', 'Nenhum alerta até agora'],
   'alert.emptyBody': [
@@ -78,7 +78,7 @@ export const followUpMessages = {
   ],
   'review.open': ['Review', 'Revisar'],
   'review.again': ['New review', 'Nova revisão'],
-  'review.title': ['Review alert', 'Revisar alerta'],
+  'review.title': ['Review alert: %{name}', 'Revisar alerta: %{name}'],
   'review.reachOut': ['Get in touch', 'Entrar em contato'],
   'review.whatWasDone': ['What was done', 'O que foi feito'],
   'review.details': ['Details (optional)', 'Detalhes (opcional)'],
@@ -105,7 +105,7 @@ export const followUpMessages = {
     { one: '%{value} of 1 activity', other: '%{value} of %{count} activities' },
     { one: '%{value} de 1 atividade', other: '%{value} de %{count} atividades' },
   ],
-  'adherence.explain': ['Adherence sum', 'Conta da adesão'],
+  'adherence.explain': ['Adherence details', 'Detalhes da adesão'],
   'adherence.formula': [
     'Days with a check-in plus activities done on time, divided by days plus activities due.',
     'Dias com check-in mais atividades feitas no prazo, divididos por dias mais atividades com prazo no período.',
@@ -124,7 +124,7 @@ export const followUpMessages = {
   'brief.averageMood': ['Average mood', 'Humor médio'],
   'brief.moodWas': ['Mood (was %{previous})', 'Humor (era %{previous})'],
   'brief.activitiesDone': ['Activities done', 'Atividades feitas'],
-  'brief.lowestDay': ['Lowest day', 'Dia mais baixo'],
+  'brief.lowestDay': ['Lowest day', 'Humor mais baixo'],
   'brief.alertsRaised': ['Alerts raised:', 'Alertas no período:'],
   'brief.noAlerts': ['No alerts raised in this period.', 'Nenhum alerta novo no período.'],
   'brief.alertsUnavailable': [
@@ -195,7 +195,7 @@ export const followUpMessages = {
   'invite.mail.failed': ['E-mail failed', 'Falha no e-mail'],
   'invite.failedHint': [
     'We will keep trying. Check the address, or pass the code on yourself.',
-    'Vamos continuar tentando. Confira o endereço ou passe você o código.',
+    'Vamos continuar tentando. Confira o endereço ou envie o código por conta própria.',
   ],
   'invite.someFailed': [
     'An invite e-mail could not be sent.',

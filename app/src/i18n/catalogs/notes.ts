@@ -11,7 +11,7 @@ export const noteMessages = {
   'note.date': ['Date', 'Data'],
   'note.text': ['Note text', 'Texto da nota'],
   'note.placeholder': ['Write your note…', 'Escreva sua nota…'],
-  'note.bodyRequired': ['Write something before saving', 'Escreva algo antes de salvar'],
+  'note.about': ['Note on %{name}', 'Nota sobre %{name}'],
   'note.save': ['Save note', 'Salvar nota'],
   'note.saved': ['Note saved', 'Nota salva'],
   'note.edit': ['Edit note', 'Editar nota'],
@@ -69,6 +69,7 @@ export const noteMessages = {
   'report.entry': ['Entry', 'Registro'],
   'report.status': ['Status', 'Situação'],
   'report.notes': ['Private notes', 'Notas privadas'],
+  'report.confidential': ['Confidential', 'Sigiloso'],
   'report.nothing': ['Nothing in this period.', 'Nada neste período.'],
   'report.footer': [
     'Confidential. Made from what the patient recorded in Entretempo; it is not a psychological assessment or a diagnosis.',

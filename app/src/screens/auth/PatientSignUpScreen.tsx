@@ -5,12 +5,14 @@ import { DisclaimerCard, PersonalDetailsCard } from '../../components/account/Si
 import { FormField } from '../../components/forms/FormField';
 import { INPUT_PRESETS } from '../../components/forms/inputPresets';
 import { SubmitButton } from '../../components/ui/ActionFeedback';
+import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { formatInviteCode } from '../../i18n/masks';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { signUpUser } from '../../services/auth/signUp';
+import { setNextPath } from '../../stores/nextPath';
 
 const BLANK_FORM = {
   role: 'patient',
@@ -23,7 +25,10 @@ const BLANK_FORM = {
   acceptsDisclaimer: false,
 } as const;
 
-export function PatientSignUpScreen({ route }: AuthScreenProps<'PatientSignUp'>): ReactNode {
+export function PatientSignUpScreen({
+  route,
+  navigation,
+}: AuthScreenProps<'PatientSignUp'>): ReactNode {
   const { t, language } = useTranslator();
   const inviteCode = formatInviteCode(String(route.params?.code ?? ''));
   const { control, status, submit } = useValidatedForm(
@@ -32,8 +37,21 @@ export function PatientSignUpScreen({ route }: AuthScreenProps<'PatientSignUp'>)
     (values) => signUpUser(values, language),
   );
 
+  function signInWithInvite(): void {
+    if (inviteCode) setNextPath(`/invite?code=${inviteCode}`);
+    navigation.navigate('SignIn');
+  }
+
   return (
     <Screen
+      actions={
+        <Button
+          label={t('signUp.haveAccount')}
+          variant="header"
+          size="small"
+          onPress={signInWithInvite}
+        />
+      }
       title={t('signUp.patientTitle')}
       subtitle={t('signUp.patientSubtitle')}
       hasBackButton

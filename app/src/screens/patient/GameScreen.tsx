@@ -1,12 +1,14 @@
 import type { Game, GameResult } from '@entretempo/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { FactList } from '../../components/account/FactList';
 import { GameArt } from '../../components/games/GameArt';
 import { GameRound } from '../../components/games/GameRound';
 import { MemoryBoard } from '../../components/games/MemoryBoard';
 import { SequenceBoard } from '../../components/games/SequenceBoard';
 import { StroopBoard, StroopPracticeBoard } from '../../components/games/StroopBoard';
+import { AchievementArt } from '../../components/progress/AchievementArt';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { ActionFeedback } from '../../components/ui/ActionFeedback';
 import { Button } from '../../components/ui/Button';
@@ -43,9 +45,19 @@ function ResultCard({ entry: { id, payload }, previousBest }: FinishedRound): Re
   return (
     <Entrance>
       <Card title={t('game.result')} accessory={<SyncBadge kind="gameSession" id={id} />}>
-        <Text variant="heading">{t(isNewBest ? 'game.newBest' : 'game.finished')}</Text>
+        <View className="items-center gap-1 pb-2">
+          {isNewBest && <AchievementArt code="game_best" isEarned />}
+          <Text variant="heading" className="text-center">
+            {t(isNewBest ? 'game.newBest' : 'game.finished')}
+          </Text>
+          <Text variant="display" tone="primary">
+            {payload.score}
+          </Text>
+          <Text variant="caption" tone="subtle">
+            {t('game.score')}
+          </Text>
+        </View>
         <FigureRow>
-          <Figure label={t('game.score')} value={String(payload.score)} />
           <Figure label={t('game.time')} value={formatDuration(payload.duration_ms)} />
           <Figure
             label={t('game.best')}

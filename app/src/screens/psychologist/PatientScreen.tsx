@@ -7,7 +7,7 @@ import {
 } from '@entretempo/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SentActivitiesTab } from '../../components/activities/SentActivitiesTab';
 import { CheckInDetails } from '../../components/checkins/CheckInDetails';
@@ -40,6 +40,13 @@ import { usePsychologistNavigation, type PsychologistScreenProps } from '../../n
 const TABS = ['checkIns', 'activities', 'games', 'notes'] as const;
 const CHECK_IN_PAGE_SIZE = 20;
 
+/** Below this width the detail pane has no room for labelled actions beside the name. */
+const LABELLED_ACTIONS_BREAKPOINT = 1380;
+
+function useActionSize(): 'small' | 'icon' {
+  return useWindowDimensions().width >= LABELLED_ACTIONS_BREAKPOINT ? 'small' : 'icon';
+}
+
 function MessageButton({ linkId }: { linkId: string }): ReactNode {
   const { t } = useTranslator();
   const navigation = usePsychologistNavigation();
@@ -48,7 +55,7 @@ function MessageButton({ linkId }: { linkId: string }): ReactNode {
       label={t('thread.message')}
       icon="message-circle"
       variant="header"
-      size={useAppearance().isWide ? 'small' : 'icon'}
+      size={useActionSize()}
       onPress={() => navigation.navigate('Thread', { linkId }, { pop: true })}
     />
   );
@@ -82,6 +89,7 @@ function PatientDetail({ summary }: { summary: Stored<Summary> }): ReactNode {
   const { t } = translator;
   const navigation = usePsychologistNavigation();
   const { isWide } = useAppearance();
+  const actionSize = useActionSize();
   const { bottom } = useSafeAreaInsets();
   const [tab, setTab] = useState<(typeof TABS)[number]>('checkIns');
   const [dialog, setDialog] = useState<PatientDialog | null>(null);
@@ -103,7 +111,7 @@ function PatientDetail({ summary }: { summary: Stored<Summary> }): ReactNode {
           label={t('assign.title')}
           icon="send"
           variant="header"
-          size="small"
+          size={actionSize}
           onPress={() => navigation.navigate('Assign', { linkId })}
         />
       )}
@@ -111,7 +119,7 @@ function PatientDetail({ summary }: { summary: Stored<Summary> }): ReactNode {
         label={t('note.new')}
         icon="edit"
         variant={isWide ? 'headerPrimary' : 'header'}
-        size={isWide ? 'small' : 'icon'}
+        size={actionSize}
         onPress={() => selectTab('notes', true)}
       />
       <Button
@@ -150,7 +158,13 @@ function PatientDetail({ summary }: { summary: Stored<Summary> }): ReactNode {
           <SentActivitiesTab linkId={linkId} isActive={summary.status === 'active'} />
         )}
         {tab === 'games' && <GameResultsTab linkId={linkId} />}
-        {tab === 'notes' && <NotesTab linkId={linkId} focusCount={noteFocusCount} />}
+        {tab === 'notes' && (
+          <NotesTab
+            linkId={linkId}
+            patientName={summary.patient_name}
+            focusCount={noteFocusCount}
+          />
+        )}
       </ListCell>
     </View>
   );
@@ -207,7 +221,12 @@ export function PatientScreen({
         column="wide"
       >
         <Notice tone="subtle" icon="user-x" body={t('patient.deleted')} />
-        <NotesTab key={linkId} linkId={linkId} focusCount={0} />
+        <NotesTab
+          key={linkId}
+          linkId={linkId}
+          patientName={t('common.deletedUser')}
+          focusCount={0}
+        />
       </Screen>
     );
   }

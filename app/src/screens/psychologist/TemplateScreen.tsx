@@ -1,10 +1,9 @@
 import { activityContentSchema, type ActivityContent } from '@entretempo/domain';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { TemplateBuilder, TemplatePreview } from '../../components/activities/TemplateBuilder';
+import { useExitGuard } from '../../components/forms/useExitGuard';
 import { SubmitButton } from '../../components/ui/ActionFeedback';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { LiveScreen } from '../../components/ui/LiveScreen';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
@@ -14,7 +13,7 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { useUser } from '../../hooks/useUser';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { listStarters } from '../../i18n/starters';
-import { usePsychologistNavigation, type PsychologistScreenProps } from '../../navigation/routes';
+import type { PsychologistScreenProps } from '../../navigation/routes';
 import { saveTemplate } from '../../services/repositories/templateRepository';
 import { readDraft, writeDraft } from '../../stores/drafts';
 import { showToast } from '../../stores/toast';
@@ -31,13 +30,11 @@ interface TemplateEditorProps {
 
 function TemplateEditor({ templateId, draftKey, initialContent }: TemplateEditorProps): ReactNode {
   const { t } = useTranslator();
-  const navigation = usePsychologistNavigation();
   const userId = useUser().id;
   const [newTemplateId] = useRequestId();
   const [mode, setMode] = useState<(typeof MODES)[number]>('edit');
+  const [isSaved, setIsSaved] = useState(false);
   const [restoredDraft] = useState(() => readDraft<ActivityContent>(draftKey));
-  const [blockedExit, setBlockedExit] = useState<NavigationAction | null>(null);
-  const [approvedExit, setApprovedExit] = useState<NavigationAction | null>(null);
 
   const { control, status, submit } = useValidatedForm(
     activityContentSchema,
@@ -45,22 +42,21 @@ function TemplateEditor({ templateId, draftKey, initialContent }: TemplateEditor
     async (content) => {
       await saveTemplate(templateId ?? newTemplateId, userId, content);
       showToast(t('builder.saved'));
-      setApprovedExit({ type: 'GO_BACK' });
+      setIsSaved(true);
     },
   );
   const values = useWatch({ control }) as ActivityContent;
   const { isDirty } = useFormState({ control });
-  const hasUnsavedWork = (isDirty || restoredDraft !== undefined) && approvedExit === null;
+  const { hasUnsavedWork, exitDialog } = useExitGuard(
+    isDirty || restoredDraft !== undefined,
+    isSaved,
+  );
 
   // The prompt guards navigation; the draft guards a reload or a closed app.
-  usePreventRemove(hasUnsavedWork, ({ data }) => setBlockedExit(data.action));
   useEffect(
     () => writeDraft(draftKey, hasUnsavedWork ? values : undefined),
     [draftKey, hasUnsavedWork, values],
   );
-  useEffect(() => {
-    if (approvedExit) navigation.dispatch(approvedExit);
-  }, [approvedExit, navigation]);
 
   function submitTemplate(): void {
     // Validation errors appear in the builder.
@@ -87,15 +83,7 @@ function TemplateEditor({ templateId, draftKey, initialContent }: TemplateEditor
       ) : (
         <TemplatePreview values={values} />
       )}
-      {blockedExit && (
-        <ConfirmDialog
-          label={t('draft.discard')}
-          title={t('draft.discardTitle')}
-          body={t('draft.discardBody')}
-          onConfirm={() => setApprovedExit(blockedExit)}
-          onClose={() => setBlockedExit(null)}
-        />
-      )}
+      {exitDialog}
     </Screen>
   );
 }

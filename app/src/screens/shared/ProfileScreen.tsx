@@ -1,7 +1,9 @@
 import { profileSchema } from '@entretempo/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { FormField } from '../../components/forms/FormField';
 import { INPUT_PRESETS } from '../../components/forms/inputPresets';
+import { useExitGuard } from '../../components/forms/useExitGuard';
 import { SubmitButton } from '../../components/ui/ActionFeedback';
 import { Card } from '../../components/ui/Card';
 import { Figure } from '../../components/ui/Figure';
@@ -10,23 +12,24 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { useUser } from '../../hooks/useUser';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { formatPhone, formatTaxId } from '../../i18n/masks';
-import { useSharedNavigation } from '../../navigation/routes';
 import { updateProfile } from '../../services/repositories/profileRepository';
 import { showToast } from '../../stores/toast';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslator();
   const user = useUser();
-  const navigation = useSharedNavigation();
+  const [isSaved, setIsSaved] = useState(false);
   const { control, status, submit } = useValidatedForm(
     profileSchema,
     { name: user.name, phone: formatPhone(user.phone) },
     async (profile) => {
       await updateProfile(user.id, profile);
       showToast(t('profile.saved'));
-      navigation.goBack();
+      setIsSaved(true);
     },
   );
+
+  const { exitDialog } = useExitGuard(useFormState({ control }).isDirty, isSaved);
 
   return (
     <Screen
@@ -52,6 +55,7 @@ export function ProfileScreen(): ReactNode {
         />
         {user.crp !== null && <Figure size="small" label="CRP" value={user.crp} />}
       </Card>
+      {exitDialog}
     </Screen>
   );
 }
