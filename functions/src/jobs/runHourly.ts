@@ -34,7 +34,14 @@ export async function runDueJobs(now: Instant): Promise<number> {
 
 // Minute 1 rather than 0, so that clock skew cannot place a run just before midnight.
 export const runHourly = onSchedule(
-  { schedule: '1 * * * *', region: FUNCTIONS_REGION, timeoutSeconds: 1800, retryCount: 2 },
+  {
+    schedule: '1 * * * *',
+    region: FUNCTIONS_REGION,
+    timeoutSeconds: 1800,
+    retryCount: 2,
+    // The job needs about 150 MB, but passes the default 256 MiB when V8 defers garbage collection.
+    memory: '512MiB',
+  },
   async () => {
     const failureCount = await runDueJobs(Date.now());
     if (failureCount > 0) throw new Error(`Hourly job ended with failureCount=${failureCount}`);

@@ -9,7 +9,7 @@ import {
   type TriageGroup,
 } from '@entretempo/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useActiveSummaries } from '../../hooks/useSummaries';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -67,14 +67,18 @@ function useStatusLine(): string | undefined {
     : undefined;
 }
 
-export function Dashboard({ selectedLinkId }: { selectedLinkId?: string }): ReactNode {
+/** Memoised, so that a keystroke renders the list once, with the deferred `query`. */
+const PatientList = memo(function PatientList({
+  query,
+  selectedLinkId,
+}: {
+  query: string;
+  selectedLinkId?: string;
+}): ReactNode {
   const { t } = useTranslator();
-  const navigation = usePsychologistNavigation();
   const summaries = useActiveSummaries();
-  const [typedQuery, setTypedQuery] = useState('');
   const [view, setView] = useState<DashboardView>('all');
   const [sortOrder, setSortOrder] = useState<SortOrder>('priority');
-  const query = useDeferredValue(typedQuery.trim());
 
   const sorted = useMemo(
     () => sortSummaries(summaries.data ?? [], sortOrder),
@@ -104,6 +108,44 @@ export function Dashboard({ selectedLinkId }: { selectedLinkId?: string }): Reac
   }
 
   return (
+    <FlashList
+      {...LIST_PROPS}
+      data={items}
+      getItemType={(item) => ('group' in item ? 'title' : 'patient')}
+      renderItem={({ item }) => (
+        <ListCell>
+          {'group' in item ? (
+            <SectionTitle>{t(`group.${item.group}`)}</SectionTitle>
+          ) : (
+            <PatientRow summary={item} isSelected={item.id === selectedLinkId} />
+          )}
+        </ListCell>
+      )}
+      ListHeaderComponent={
+        <ListCell>
+          <SyncNotices />
+          <BlockedReminderBanner />
+          <DashboardFilters
+            summaries={summaries.data}
+            view={view}
+            sortOrder={sortOrder}
+            onViewChange={setView}
+            onSortOrderChange={setSortOrder}
+          />
+        </ListCell>
+      }
+      ListFooterComponent={<ListCell>{renderFooter()}</ListCell>}
+    />
+  );
+});
+
+export function Dashboard({ selectedLinkId }: { selectedLinkId?: string }): ReactNode {
+  const { t } = useTranslator();
+  const navigation = usePsychologistNavigation();
+  const [typedQuery, setTypedQuery] = useState('');
+  const query = useDeferredValue(typedQuery.trim());
+
+  return (
     <View className="flex-1">
       <Header
         title={t('tab.Patients')}
@@ -124,34 +166,7 @@ export function Dashboard({ selectedLinkId }: { selectedLinkId?: string }): Reac
           />
         }
       />
-      <FlashList
-        {...LIST_PROPS}
-        data={items}
-        getItemType={(item) => ('group' in item ? 'title' : 'patient')}
-        renderItem={({ item }) => (
-          <ListCell>
-            {'group' in item ? (
-              <SectionTitle>{t(`group.${item.group}`)}</SectionTitle>
-            ) : (
-              <PatientRow summary={item} isSelected={item.id === selectedLinkId} />
-            )}
-          </ListCell>
-        )}
-        ListHeaderComponent={
-          <ListCell>
-            <SyncNotices />
-            <BlockedReminderBanner />
-            <DashboardFilters
-              summaries={summaries.data}
-              view={view}
-              sortOrder={sortOrder}
-              onViewChange={setView}
-              onSortOrderChange={setSortOrder}
-            />
-          </ListCell>
-        }
-        ListFooterComponent={<ListCell>{renderFooter()}</ListCell>}
-      />
+      <PatientList query={query} selectedLinkId={selectedLinkId} />
     </View>
   );
 }
