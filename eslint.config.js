@@ -72,6 +72,13 @@ export default defineConfig(
     files: ['{app,domain,functions}/**/*.{ts,tsx}'],
     rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },
   },
+  // Tests are not type-checked, so undefined names are caught here.
+  {
+    files: ['test/**'],
+    languageOptions: { globals: globals.browser },
+    rules: { 'no-undef': 'error' },
+  },
+  { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
   { files: ['app/src/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   restrictImports(['app/**/*.{ts,tsx}'], [INFRASTRUCTURE_IMPORTS]),
   restrictImports(['functions/**/*.{ts,tsx}'], []),

@@ -28,7 +28,7 @@ import {
   openTab,
   test,
 } from './fixtures';
-import { dumpDeviceStorage, getPatientRow, saveCheckIn } from './flows';
+import { dumpDeviceStorage, getPatientRow, saveCheckIn, waitUntilStored } from './flows';
 
 let care;
 test.beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { expect, test as base } from '@playwright/test';
 import { getPorts, LOOPBACK_HOST, PROJECT_ID, TEST_PASSWORD } from '../../dev/environment';
-import { SENTRY_HOST } from '../support/crashReceiver';
+import { trackListenSessions } from '../support/listenSessions';
 
 export { expect };
 
@@ -11,10 +11,6 @@ export const WIDE = { viewport: { width: 1400, height: 900 } };
 const NETWORK_LOG_PATTERN = /Failed to load resource|Could not reach Cloud Firestore backend/;
 
 export const test = base.extend({
-  /** Bodies of the crash reports that the app sent. */
-  // eslint-disable-next-line no-empty-pattern
-  crashReports: ({}, use) => use([]),
-
   /** Console errors and uncaught exceptions. Any that a test leaves here fails it. */
   // eslint-disable-next-line no-empty-pattern
   pageErrors: async ({}, use) => {
@@ -24,19 +20,16 @@ export const test = base.extend({
   },
 
   /** Opens the app in a new browser profile, signed in when `user` is given. */
-  openDevice: async ({ browser, pageErrors, crashReports }, use) => {
-    const contexts = [];
+  openDevice: async ({ browser, pageErrors }, use) => {
+    const cleanups = [];
     await use(async (user, contextOptions = {}) => {
       const context = await browser.newContext(contextOptions);
-      contexts.push(context);
+      const removeListeners = trackListenSessions(context);
+      cleanups.push(() => context.close().then(removeListeners));
       context.on('weberror', (event) => pageErrors.push(event.error().stack));
       context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text()))
           pageErrors.push(message.text());
-      });
-      await context.route(`http://${SENTRY_HOST}/**`, (route) => {
-        crashReports.push(route.request().postData());
-        return route.fulfill({ json: {} });
       });
 
       const page = await context.newPage();
@@ -44,7 +37,7 @@ export const test = base.extend({
       if (user) await signIn(page, user);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(cleanups.map((cleanUp) => cleanUp()));
   },
 });
 

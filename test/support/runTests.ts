@@ -7,7 +7,7 @@ import { getPorts, LOOPBACK_HOST } from '../../dev/environment';
 import { DEV_DIRECTORY } from '../../dev/runner/emulatorProject';
 import { requireBackendPrerequisites, requireChromium } from '../../dev/runner/prerequisites';
 import { EXPO_ENVIRONMENT, startBackend } from '../../dev/runner/startBackend';
-import { SENTRY_DSN } from './crashReceiver';
+import { getSentryDsn } from './crashReceiver';
 
 const [suite, ...runnerArguments] = process.argv.slice(2);
 const ports = getPorts(Number(process.env.ENTRETEMPO_PORT ?? 8200));
@@ -22,7 +22,7 @@ function runCommand(command, commandArguments, env = {}) {
 async function serveWebBuild() {
   await execa('expo', ['export', '--platform', 'web', '--output-dir', webDirectory], {
     cwd: DEV_DIRECTORY,
-    env: { ...EXPO_ENVIRONMENT, SENTRY_DSN },
+    env: { ...EXPO_ENVIRONMENT, SENTRY_DSN: getSentryDsn(ports.web) },
   });
   createServer(sirv(webDirectory, { single: true, etag: true })).listen(ports.web, LOOPBACK_HOST);
 }

@@ -26,7 +26,7 @@ interface NavigationRootProps<Routes extends ParamListBase> {
 }
 
 /** A path that this navigator lacks may be one that needs a sign-in, so the next navigator gets it. */
-const resolvePath: typeof getStateFromPath = (path, options) => {
+const resolveLaunchPath: typeof getStateFromPath = (path, options) => {
   const state = getStateFromPath(path, options);
   if (!state) setNextPath(path);
   return state;
@@ -57,7 +57,11 @@ export function NavigationRoot<Routes extends ParamListBase>({
       ref={container}
       initialState={initialState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-      linking={{ prefixes: [createURL('/')], config: paths, getStateFromPath: resolvePath }}
+      linking={{
+        prefixes: [createURL('/')],
+        config: paths,
+        getStateFromPath: initialPath === null ? resolveLaunchPath : getStateFromPath,
+      }}
       // A fixed title keeps names out of the browser history.
       documentTitle={{ formatter: () => 'Entretempo' }}
       onReady={trackRoute}

@@ -36,6 +36,12 @@ test('two taps from Home save a check-in', async () => {
   });
 });
 
+test('a double tap on a face does not press the control that appears under it', async () => {
+  await pressControl('radio', t('mood.4'), 0);
+  await pressControl('button', t('checkIn.save'), 0);
+  expect(findTodayCheckIn()).toBeUndefined();
+});
+
 test('a check-in saved offline is sent when the connection returns', async () => {
   await act(async () => setConnected(false));
   await pressControl('radio', t('mood.4'));

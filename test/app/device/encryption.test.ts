@@ -56,6 +56,8 @@ test('a failed key read leaves the database intact for the next launch', async (
   await (await openStorageAfterLaunch()).drafts.write('checkIn', { mood: 4 });
   getItemAsync.mockRejectedValueOnce(new Error('The keychain is locked'));
   expect(await openStorageAfterLaunch()).toBeNull();
+  expect(reportCrash).toHaveBeenCalledTimes(1);
+  reportCrash.mockClear();
 
   const storage = await openStorageAfterLaunch();
   expect(await storage.drafts.readAll()).toEqual({ checkIn: { mood: 4 } });

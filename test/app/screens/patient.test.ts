@@ -176,6 +176,8 @@ describe('with a check-in saved offline', () => {
   test('signing out asks first', async () => {
     await pressButton(t('tab.Settings'));
     await pressButton(t('settings.signOut'));
-    expect(within(queryDialog()).getByText(t('signOut.body', { count: 1 }))).toBeVisible();
+    expect(
+      within(queryDialog()).getByText(`${t('signOut.body', { count: 1 })} • Check-in`),
+    ).toBeVisible();
   });
 });

@@ -1,4 +1,4 @@
-import { LOOPBACK_HOST } from '../../../dev/environment';
+import { LOOPBACK_HOST } from '../../dev/environment';
 
 const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 
