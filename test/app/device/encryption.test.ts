@@ -2,6 +2,7 @@
 const { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, secureItems, setItemAsync } =
   jest.requireMock('expo-secure-store');
 const { databaseFiles, recordStatement } = jest.requireMock('expo-sqlite');
+const { reportCrash } = jest.requireMock('../../../app/src/services/crashes/crashReporting');
 
 /** Opens the storage from freshly loaded modules, as each launch of the app does. */
 function openStorageAfterLaunch() {
