@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     favicon: './assets/favicon.png',
     themeColor: BRAND_COLOR,
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-sqlite', { useSQLCipher: true }],
     [

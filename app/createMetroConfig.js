@@ -7,6 +7,10 @@ module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   // expo-sqlite runs as WebAssembly on the web.
   config.resolver.assetExts.push('wasm');
+  // Evaluates each module at its first use instead of at start-up.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   // The web build inlines the app config, and Metro would otherwise reuse it after a change.
   config.cacheVersion = JSON.stringify([
     path.basename(projectRoot),

@@ -25,7 +25,7 @@ function createProject(platform) {
   const transformer = [
     babelJest,
     {
-      caller,
+      caller: { ...caller, supportsReactCompiler: true },
       configFile: path.join(ROOT_DIRECTORY, 'app/babel.config.js'),
       plugins: [require.resolve('./app/support/transformDynamicImport.cjs')],
     },

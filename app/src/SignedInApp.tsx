@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullScreenMessage } from './components/app/FullScreenMessage';
 import { Splash } from './components/app/Splash';
@@ -18,6 +19,9 @@ import { showToast } from './stores/toast';
 export { switchSession } from './stores/session';
 
 observeDevice();
+
+// Gestures need no root view on the web, and evaluating the library there delays start-up.
+const GestureRoot = Platform.OS === 'web' ? Fragment : GestureHandlerRootView;
 
 function SessionEffects(): null {
   useSessionEffects();
@@ -52,9 +56,9 @@ function UserApp({ userId }: { userId: string }): ReactNode {
   return (
     <UserContext value={user}>
       <SessionEffects />
-      <GestureHandlerRootView>
+      <GestureRoot>
         {user.role === 'patient' ? <PatientNavigator /> : <PsychologistNavigator />}
-      </GestureHandlerRootView>
+      </GestureRoot>
     </UserContext>
   );
 }

@@ -75,8 +75,9 @@ export async function verifySchedule(schedule, server) {
     if (action === 'checkIn' || action === 'game') {
       saves.push({ ...buildEntry(action, device), device });
       const { kind, id, payload } = saves.at(-1);
-      // The send that this starts is not awaited, so it interleaves with the next actions.
       await device.outbox.save({ kind, id, payload });
+      // Not awaited, so that the send interleaves with the next actions.
+      void device.outbox.flush();
     } else if (action === 'restart') await device.restart();
     else if (action === 'flush') await device.outbox.flush();
     else if (action === 'changeLink') await server.changeLink();

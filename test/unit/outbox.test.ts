@@ -19,6 +19,7 @@ test('the acknowledgement of one revision does not clear a newer one', async () 
   const firstSend = Promise.withResolvers();
   const device = await startDevice(vi.fn(failAsOffline).mockReturnValueOnce(firstSend.promise));
   await device.outbox.save(buildEntry('a', 'first'));
+  void device.outbox.flush();
   await device.outbox.save(buildEntry('a', 'second'));
 
   firstSend.resolve(null);
@@ -62,7 +63,7 @@ test('retries back off to one a minute and never stop', async () => {
     attemptTimes.push(Date.now());
     return failAsOffline();
   });
-  await device.outbox.save(buildEntry('a'));
+  await device.saveAndFlush(buildEntry('a'));
   await vi.advanceTimersByTimeAsync(243_000);
 
   const delaysInSeconds = attemptTimes

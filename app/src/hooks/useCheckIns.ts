@@ -16,7 +16,7 @@ import { useMemo } from 'react';
 import { getDeviceTime } from '../services/device/locale';
 import { useToday } from '../stores/device';
 import type { Live } from '../stores/liveData';
-import { getOutbox } from '../stores/outbox';
+import { saveEntry } from '../stores/outbox';
 import { useDraft } from './useDraft';
 import { useLiveQuery } from './useLiveData';
 import { useOutboxRecords } from './useOutboxRecords';
@@ -96,7 +96,7 @@ export function useCheckInEditor(): CheckInEditor {
         getDeviceTime(),
         entries,
       );
-      await getOutbox().save({
+      await saveEntry({
         kind: 'checkIn',
         id: buildCheckInId(author.patientId, payload.date),
         payload,

@@ -12,7 +12,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import type { OutboxRecord } from '../services/sync/outboxRecord';
-import { getOutbox } from '../stores/outbox';
+import { saveEntry } from '../stores/outbox';
 import { useOutboxRecords } from './useOutboxRecords';
 import { usePagedQuery, type Paged } from './usePagedQuery';
 import { useUser } from './useUser';
@@ -57,7 +57,7 @@ export function saveNote(
     parent_ids: target.parentIds,
     written_at: Date.now(),
   };
-  return getOutbox().save({ kind: 'noteVersion', id: target.versionId, payload });
+  return saveEntry({ kind: 'noteVersion', id: target.versionId, payload });
 }
 
 function applyQueuedVersions(

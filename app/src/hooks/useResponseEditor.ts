@@ -12,7 +12,7 @@ import {
 import { getDeviceTime } from '../services/device/locale';
 import type { OutboxRecord } from '../services/sync/outboxRecord';
 import { readDraft } from '../stores/drafts';
-import { getOutbox } from '../stores/outbox';
+import { saveEntry } from '../stores/outbox';
 import { useDraft } from './useDraft';
 import { useLiveDocument } from './useLiveData';
 import { useOutboxRecords } from './useOutboxRecords';
@@ -73,7 +73,7 @@ export function useResponseEditor(assignment: Stored<Assignment>): ResponseEdito
         utc_offset_minutes: time.utcOffsetMinutes,
         ...createRevision(time.instant, response),
       };
-      await getOutbox().save({ kind: 'response', id: assignment.id, payload });
+      await saveEntry({ kind: 'response', id: assignment.id, payload });
       if (readDraft(draftKey) === draft.value) draft.clear();
     },
   };

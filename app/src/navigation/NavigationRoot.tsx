@@ -11,7 +11,11 @@ import { createURL } from 'expo-linking';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppearance } from '../hooks/useAppearance';
+import { useTimeout } from '../hooks/useTimeout';
+import { startCrashReporting } from '../services/crashes/crashReporting';
 import { setNextPath, useNextPathStore } from '../stores/nextPath';
+
+const CRASH_REPORTING_DELAY_MS = 1000;
 
 export interface CurrentRoute {
   name: string;
@@ -50,6 +54,8 @@ export function NavigationRoot<Routes extends ParamListBase>({
   useEffect(() => {
     if (useNextPathStore.getState().nextPath === initialPath) setNextPath('/');
   }, [initialPath]);
+  // Loading Sentry earlier would compete with the first screen; `reportCrash` loads it on demand.
+  useTimeout(startCrashReporting, CRASH_REPORTING_DELAY_MS, null);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (

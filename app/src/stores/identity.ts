@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { observeIdentity, type Identity } from '../services/auth/signIn';
+import { observeSignedInUser } from '../services/auth/signIn';
 
-interface IdentityState {
-  identity: Identity | null;
+interface Identity {
+  userId: string | null;
 }
 
 /** Persisted because Firebase Auth waits for the network before it reports a restored login. */
-export const useIdentityStore = create<IdentityState>()(
-  persist((): IdentityState => ({ identity: null }), {
+export const useIdentityStore = create<Identity>()(
+  persist((): Identity => ({ userId: null }), {
     name: 'identity',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
@@ -18,8 +18,5 @@ export const useIdentityStore = create<IdentityState>()(
 
 export async function restoreIdentity(): Promise<void> {
   await useIdentityStore.persist.rehydrate();
-  observeIdentity((identity) => {
-    if (identity?.userId !== useIdentityStore.getState().identity?.userId)
-      useIdentityStore.setState({ identity });
-  });
+  observeSignedInUser((userId) => useIdentityStore.setState({ userId }));
 }

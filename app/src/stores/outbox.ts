@@ -2,9 +2,12 @@ import { AppError } from '@entretempo/domain';
 import { create } from 'zustand';
 import { createDirectOutbox } from '../services/sync/directOutbox';
 import { openOutbox, type Outbox, type OutboxOptions } from '../services/sync/outbox';
-import type { OutboxRecord } from '../services/sync/outboxRecord';
+import type { OutboxEntry, OutboxRecord } from '../services/sync/outboxRecord';
 import type { OutboxTable } from '../services/sync/outboxTable';
 import { sendEntry } from '../services/sync/sendEntry';
+
+/** Lets the screen show the saved record before the request competes for the main thread. */
+const SEND_DELAY_MS = 120;
 
 export const useOutboxStore = create<{ records: OutboxRecord[] }>(() => ({ records: [] }));
 
@@ -13,6 +16,13 @@ let outbox: Outbox | null = null;
 export function getOutbox(): Outbox {
   if (!outbox) throw new AppError('session_expired');
   return outbox;
+}
+
+/** Resolves once the entry is durable. */
+export async function saveEntry(entry: OutboxEntry): Promise<void> {
+  const { save, flush } = getOutbox();
+  await save(entry);
+  setTimeout(flush, SEND_DELAY_MS);
 }
 
 export async function startOutbox(userId: string, table: OutboxTable | null): Promise<void> {

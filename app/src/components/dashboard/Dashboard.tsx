@@ -9,7 +9,7 @@ import {
   type TriageGroup,
 } from '@entretempo/domain';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useActiveSummaries } from '../../hooks/useSummaries';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -31,6 +31,9 @@ import { DashboardFilters } from './DashboardFilters';
 import { PATIENT_FILTERS, type DashboardView } from './dashboardViews';
 import { NoPatients } from './NoPatients';
 import { PatientRow } from './PatientRow';
+
+/** Approximate. Rendering one row beyond the viewport keeps a search keystroke cheap. */
+const ROW_HEIGHT = 130;
 
 type ListItem = Stored<Summary> | { id: string; group: TriageGroup };
 
@@ -67,8 +70,7 @@ function useStatusLine(): string | undefined {
     : undefined;
 }
 
-/** Memoised, so that a keystroke renders the list once, with the deferred `query`. */
-const PatientList = memo(function PatientList({
+function PatientList({
   query,
   selectedLinkId,
 }: {
@@ -111,6 +113,7 @@ const PatientList = memo(function PatientList({
     <FlashList
       {...LIST_PROPS}
       data={items}
+      drawDistance={ROW_HEIGHT}
       getItemType={(item) => ('group' in item ? 'title' : 'patient')}
       renderItem={({ item }) => (
         <ListCell>
@@ -137,13 +140,12 @@ const PatientList = memo(function PatientList({
       ListFooterComponent={<ListCell>{renderFooter()}</ListCell>}
     />
   );
-});
+}
 
 export function Dashboard({ selectedLinkId }: { selectedLinkId?: string }): ReactNode {
   const { t } = useTranslator();
   const navigation = usePsychologistNavigation();
   const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery.trim());
 
   return (
     <View className="flex-1">
@@ -166,7 +168,7 @@ export function Dashboard({ selectedLinkId }: { selectedLinkId?: string }): Reac
           />
         }
       />
-      <PatientList query={query} selectedLinkId={selectedLinkId} />
+      <PatientList query={typedQuery.trim()} selectedLinkId={selectedLinkId} />
     </View>
   );
 }

@@ -1,33 +1,13 @@
 import type { ErrorCode } from '@entretempo/domain';
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useAppearance } from '../../hooks/useAppearance';
 import type { Paged } from '../../hooks/usePagedQuery';
 import { useTranslator } from '../../hooks/useTranslator';
 import { reconnectSources, type Live } from '../../stores/liveData';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
 
-export function Skeleton({ rowCount = 3 }: { rowCount?: number }): ReactNode {
-  const { t } = useTranslator();
-  const { reducesMotion } = useAppearance();
-  return (
-    <MotiView
-      from={{ opacity: 1 }}
-      animate={{ opacity: 0.5 }}
-      transition={{ opacity: { type: 'timing', duration: 800, loop: !reducesMotion } }}
-    >
-      <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
-        {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} className="h-20 rounded-card bg-border" />
-        ))}
-      </View>
-    </MotiView>
-  );
-}
-
-export function LoadFailure({ errorCode }: { errorCode: ErrorCode }): ReactNode {
+function LoadFailure({ errorCode }: { errorCode: ErrorCode }): ReactNode {
   const { t } = useTranslator();
   if (errorCode === 'not_allowed')
     return (

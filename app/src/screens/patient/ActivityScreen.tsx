@@ -14,7 +14,7 @@ import { Badge, BadgeRow } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { Skeleton } from '../../components/ui/LiveContent';
+import { Skeleton } from '../../components/ui/Skeleton';
 import { LiveScreen } from '../../components/ui/LiveScreen';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';

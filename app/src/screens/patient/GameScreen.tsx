@@ -26,7 +26,7 @@ import { useRecordAuthor } from '../../hooks/useUser';
 import type { PatientScreenProps } from '../../navigation/routes';
 import { getDeviceTime } from '../../services/device/locale';
 import type { OutboxEntry } from '../../services/sync/outboxRecord';
-import { getOutbox } from '../../stores/outbox';
+import { saveEntry } from '../../stores/outbox';
 
 const BOARDS: Record<Game, ComponentType<GameBoardProps>> = {
   memory: MemoryBoard,
@@ -80,7 +80,7 @@ export function GameScreen({
   const [isPlaying, setIsPlaying] = useState(false);
   const [needsPractice, setNeedsPractice] = useState(game === 'stroop');
   const [finishedRound, setFinishedRound] = useState<FinishedRound>();
-  const saving = useAction((entry: OutboxEntry) => getOutbox().save(entry));
+  const saving = useAction(saveEntry);
   const title = t(`game.${game}.title`);
 
   function finishRound(result: GameResult): void {

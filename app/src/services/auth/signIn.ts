@@ -1,4 +1,4 @@
-import { AppError, type Role } from '@entretempo/domain';
+import { AppError } from '@entretempo/domain';
 import {
   deleteUser,
   EmailAuthProvider,
@@ -12,27 +12,21 @@ import {
 import { getServices } from '../appServices';
 import { withTimeout } from '../errors';
 
-export interface Identity {
-  userId: string;
-  role: Role;
-}
-
-export function getMainAuth(): Auth {
+function getMainAuth(): Auth {
   return getServices().backend.main.auth;
 }
 
-/** Returns null for a login whose sign-up has not been completed. */
-export async function readIdentity(user: User): Promise<Identity | null> {
-  const { claims } = await user.getIdTokenResult();
-  return claims.role ? { userId: user.uid, role: claims.role as Role } : null;
+/** The server sets the role claim as the last step of sign-up. */
+async function hasCompletedSignUp(user: User): Promise<boolean> {
+  return (await user.getIdTokenResult()).claims.role !== undefined;
 }
 
-export function observeIdentity(onChange: (identity: Identity | null) => void): void {
+export function observeSignedInUser(onChange: (userId: string | null) => void): void {
   const auth = getMainAuth();
   onIdTokenChanged(auth, async (user) => {
     try {
-      const identity = user && (await readIdentity(user));
-      if (auth.currentUser === user) onChange(identity);
+      const userId = user && (await hasCompletedSignUp(user)) ? user.uid : null;
+      if (auth.currentUser === user) onChange(userId);
     } catch {
       // An expired token cannot be refreshed offline. The persisted identity stays in effect.
     }
@@ -41,7 +35,7 @@ export function observeIdentity(onChange: (identity: Identity | null) => void): 
 
 export async function signInUser(email: string, password: string): Promise<void> {
   const { user } = await withTimeout(signInWithEmailAndPassword(getMainAuth(), email, password));
-  if (!(await readIdentity(user))) throw new AppError('sign_up_incomplete');
+  if (!(await hasCompletedSignUp(user))) throw new AppError('sign_up_incomplete');
 }
 
 export function signOutUser(): Promise<void> {

@@ -113,7 +113,6 @@ export async function openOutbox(
           changedAt,
         }),
       );
-      void flush();
     },
     retry: async (revision) => {
       await updateState(revision, 'pending', null);
