@@ -1,13 +1,12 @@
 import { selectArchivedLinks } from '@entretempo/domain';
 import type { ReactNode } from 'react';
-import { useLinkSearch } from '../../hooks/useLinkSearch';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useUser } from '../../hooks/useUser';
 import { usePsychologistNavigation } from '../../navigation/routes';
 import { Avatar } from '../ui/Avatar';
-import { EmptyState, NoMatches } from '../ui/EmptyState';
-import { LiveContent, LoadMore } from '../ui/LiveContent';
+import { EmptyState } from '../ui/EmptyState';
 import { RowCard } from '../ui/Row';
+import { LinkList } from './LinkList';
 
 export function ArchivedList({
   query,
@@ -18,37 +17,28 @@ export function ArchivedList({
 }): ReactNode {
   const { t, formatDate } = useTranslator();
   const navigation = usePsychologistNavigation();
-  const pages = useLinkSearch(selectArchivedLinks(useUser().id), query);
-  const emptyState =
-    query === '' ? (
-      <EmptyState icon="archive" title={t('archive.emptyTitle')} body={t('archive.emptyBody')} />
-    ) : (
-      <NoMatches />
-    );
-
+  const user = useUser();
   return (
-    <>
-      <LiveContent source={pages}>
-        {(links) =>
-          links.length === 0
-            ? emptyState
-            : links.map(({ id, patient_name: name, archived_on }) => (
-                <RowCard
-                  key={id}
-                  leading={<Avatar name={name} />}
-                  title={name ?? t('common.deletedUser')}
-                  subtitle={
-                    archived_on
-                      ? t('archive.endedOn', { date: formatDate(archived_on, 'full') })
-                      : undefined
-                  }
-                  isSelected={id === selectedLinkId}
-                  onPress={() => navigation.navigate('Patient', { linkId: id })}
-                />
-              ))
-        }
-      </LiveContent>
-      <LoadMore pages={pages} />
-    </>
+    <LinkList
+      spec={selectArchivedLinks(user.id)}
+      query={query}
+      emptyState={
+        <EmptyState icon="archive" title={t('archive.emptyTitle')} body={t('archive.emptyBody')} />
+      }
+      renderLink={({ id, patient_name: name, archived_on }) => (
+        <RowCard
+          key={id}
+          leading={<Avatar name={name} />}
+          title={name ?? t('common.deletedUser')}
+          subtitle={
+            archived_on
+              ? t('archive.endedOn', { date: formatDate(archived_on, 'full') })
+              : undefined
+          }
+          isSelected={id === selectedLinkId}
+          onPress={() => navigation.navigate('Patient', { linkId: id })}
+        />
+      )}
+    />
   );
 }

@@ -39,7 +39,7 @@ export function PatientOverview({
       <LiveContent source={useLiveDocument('timelines', summary.id)} skeletonRowCount={2}>
         {(timeline) => <SessionBriefCard summary={summary} timeline={timeline} />}
       </LiveContent>
-      <View className="-mx-2 -my-2 flex-row flex-wrap justify-between">
+      <View className="-mx-3.5 -my-2 flex-row flex-wrap justify-between">
         <Button
           label={t('adherence.explain')}
           icon="percent"

@@ -2,18 +2,6 @@ import { captureException, init, type ErrorEvent } from '@sentry/react-native';
 
 /** An allow-list: messages, URLs, breadcrumbs and contexts can all quote personal or clinical text. */
 function scrubEvent(event: ErrorEvent): ErrorEvent {
-  const {
-    type,
-    event_id,
-    timestamp,
-    platform,
-    level,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
-  } = event;
   const values = event.exception?.values?.map((exception) => ({
     type: exception.type,
     mechanism: exception.mechanism && {
@@ -26,16 +14,16 @@ function scrubEvent(event: ErrorEvent): ErrorEvent {
     },
   }));
   return {
-    type,
-    event_id,
-    timestamp,
-    platform,
-    level,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
+    type: event.type,
+    event_id: event.event_id,
+    timestamp: event.timestamp,
+    platform: event.platform,
+    level: event.level,
+    release: event.release,
+    dist: event.dist,
+    environment: event.environment,
+    sdk: event.sdk,
+    debug_meta: event.debug_meta,
     exception: { values },
   };
 }
