@@ -5,6 +5,8 @@ const { withNativeWind } = require('nativewind/metro');
 
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  // Metro defaults to one worker on two cores, which leaves a core idle.
+  config.maxWorkers = Math.max(config.maxWorkers, 2);
   // expo-sqlite runs as WebAssembly on the web.
   config.resolver.assetExts.push('wasm');
   // Evaluates each module at its first use instead of at start-up.

@@ -19,6 +19,8 @@ function requireProgram(description: string, commands: string[]): string {
 export function requireChromium(): string {
   return (
     process.env.CHROMIUM_PATH ??
+    // The headless shell starts no browser UI for each profile, so tests run faster in it.
+    which.sync('chromium-headless-shell', { nothrow: true }) ??
     requireProgram('Chromium', ['chromium', 'chromium-browser', 'google-chrome'])
   );
 }
