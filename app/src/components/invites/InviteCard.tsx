@@ -36,7 +36,8 @@ export function InviteCode({ code }: { code: string }): ReactNode {
         tone="primary"
         selectable
         maxFontSizeMultiplier={1.3}
-        style={{ letterSpacing: 4 }}
+        className="text-center"
+        style={{ letterSpacing: 2 }}
       >
         {code}
       </Text>
