@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { HillsBackdrop } from '../components/brand/HillsBackdrop';
 import { Logo } from '../components/brand/Logo';
-import { CountBadge } from '../components/ui/Badge';
+import { UnreadBadge } from '../components/ui/Badge';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -44,12 +44,7 @@ export function Sidebar({
               <Text weight="semibold" tone="on-header" className="grow">
                 {t(`tab.${name}`)}
               </Text>
-              {showsUnreadCount && (
-                <CountBadge
-                  count={unreadCount}
-                  label={t('thread.unreadCount', { count: unreadCount })}
-                />
-              )}
+              {showsUnreadCount && <UnreadBadge count={unreadCount} />}
             </Touchable>
           );
         })}

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CountBadge } from '../components/ui/Badge';
+import { UnreadBadge } from '../components/ui/Badge';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -58,10 +58,7 @@ export function TabBar({
               <Icon name={icon} tone={tone} />
               {showsUnreadCount && (
                 <View className="absolute -top-1 left-7">
-                  <CountBadge
-                    count={unreadCount}
-                    label={t('thread.unreadCount', { count: unreadCount })}
-                  />
+                  <UnreadBadge count={unreadCount} />
                 </View>
               )}
             </View>

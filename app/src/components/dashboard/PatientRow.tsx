@@ -9,18 +9,17 @@ import { useToday } from '../../stores/device';
 import { MoodStrip } from '../charts/MoodStrip';
 import { getReasonStyle } from '../followUp/reasonStyles';
 import { Avatar } from '../ui/Avatar';
-import { Badge, BadgeRow, CountBadge } from '../ui/Badge';
+import { Badge, BadgeRow, UnreadBadge } from '../ui/Badge';
 import { TouchableCard } from '../ui/Card';
 import { Figure, FigureRow } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 
 function UnreadMark({ count }: { count: number }): ReactNode {
-  const { t } = useTranslator();
   return (
     <View className="flex-row items-center gap-1">
       <Icon name="message-circle" tone="primary" />
-      <CountBadge count={count} label={t('thread.unreadCount', { count })} />
+      <UnreadBadge count={count} />
     </View>
   );
 }

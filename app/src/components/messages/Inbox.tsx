@@ -8,7 +8,7 @@ import { usePsychologistNavigation } from '../../navigation/routes';
 import { useToday } from '../../stores/device';
 import { NoPatients } from '../dashboard/NoPatients';
 import { Avatar } from '../ui/Avatar';
-import { CountBadge } from '../ui/Badge';
+import { UnreadBadge } from '../ui/Badge';
 import { NoMatches } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { LIST_PROPS, ListCell } from '../ui/list';
@@ -34,7 +34,7 @@ function InboxRow({
     <RowCard
       leading={<Avatar name={summary.patient_name} />}
       title={summary.patient_name}
-      trailing={<CountBadge count={count} label={t('thread.unreadCount', { count })} />}
+      trailing={<UnreadBadge count={count} />}
       isSelected={isSelected}
       onPress={() => navigation.navigate('Thread', { linkId: summary.id })}
     >

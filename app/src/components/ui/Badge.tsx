@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTranslator } from '../../hooks/useTranslator';
 import { TINT_CLASSES, type Tone } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,13 +34,14 @@ export function BadgeRow({ children }: { children: ReactNode }): ReactNode {
   return <View className="flex-row flex-wrap items-center gap-1.5">{children}</View>;
 }
 
-export function CountBadge({ count, label }: { count: number; label: string }): ReactNode {
+export function UnreadBadge({ count }: { count: number }): ReactNode {
+  const { t } = useTranslator();
   if (count === 0) return null;
   return (
     <View
       accessible
       role="img"
-      aria-label={label}
+      aria-label={t('thread.unreadCount', { count })}
       className="min-h-5 min-w-5 items-center justify-center rounded-full bg-sun px-1.5"
     >
       <Text variant="caption" weight="bold" tone="header-end" maxFontSizeMultiplier={1.3}>
