@@ -2,7 +2,7 @@ import { computeSummaryFigures, EMPTY_TIMELINE } from '@entretempo/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildReport } from '../../app/src/components/report/buildReport';
-import { TRANSLATORS } from '../../app/src/i18n/translator';
+import { getTranslator } from '../../app/src/i18n/translator';
 import {
   buildAssignmentRecord,
   buildCheckInRecord,
@@ -39,7 +39,7 @@ function buildReportWithText(text) {
     ],
     notes: [buildNoteRecords(care, date, text)[0].data],
   };
-  return buildReport(input, TRANSLATORS.pt);
+  return buildReport(input, getTranslator('pt'));
 }
 
 async function renderInviteWithText(text) {

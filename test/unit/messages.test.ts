@@ -2,7 +2,7 @@ import { activityContentSchema } from '@entretempo/domain';
 import { expect, test } from 'vitest';
 import { MESSAGES } from '../../app/src/i18n/messages';
 import { listStarters } from '../../app/src/i18n/starters';
-import { TRANSLATORS } from '../../app/src/i18n/translator';
+import { getTranslator } from '../../app/src/i18n/translator';
 
 const listPlaceholders = (phrase) =>
   ((phrase.other ?? phrase).match(/%\{\w+\}/g) ?? []).sort().join();
@@ -15,7 +15,7 @@ test('both languages of each message have the same placeholders', () => {
 });
 
 test('an interpolated name stays literal', () => {
-  expect(TRANSLATORS.en.t('archive.confirmTitle', { name: "$& <b> %{x} $'" })).toBe(
+  expect(getTranslator('en').t('archive.confirmTitle', { name: "$& <b> %{x} $'" })).toBe(
     "Archive $& <b> %{x} $'?",
   );
 });
@@ -25,8 +25,8 @@ test.each([
   ['en', '1.7', 'Jan 7'],
 ])('decimals and dates follow %s', (language, decimal, date) => {
   expect([
-    TRANSLATORS[language].formatDecimal(5 / 3),
-    TRANSLATORS[language].formatDate('2027-01-07'),
+    getTranslator(language).formatDecimal(5 / 3),
+    getTranslator(language).formatDate('2027-01-07'),
   ]).toEqual([decimal, date]);
 });
 

@@ -1,13 +1,12 @@
 import type { ActivityContent, ItemType, Language } from '@entretempo/domain';
-
-type Pair = [english: string, portuguese: string];
+import { pickTranslation, type TranslationPair } from './catalog';
 
 interface StarterSource {
   id: string;
   icon: 'edit-3' | 'sun' | 'calendar' | 'moon' | 'anchor';
-  title: Pair;
-  instructions: Pair;
-  items: [type: ItemType, prompt: Pair, options?: Pair[]][];
+  title: TranslationPair;
+  instructions: TranslationPair;
+  items: [type: ItemType, prompt: TranslationPair, options?: TranslationPair[]][];
 }
 
 const STARTERS: StarterSource[] = [
@@ -134,7 +133,7 @@ const STARTERS: StarterSource[] = [
 export function listStarters(
   language: Language,
 ): (ActivityContent & Pick<StarterSource, 'id' | 'icon'>)[] {
-  const translatePair = (pair: Pair): string => pair[language === 'en' ? 0 : 1];
+  const translatePair = (pair: TranslationPair): string => pickTranslation(pair, language);
   return STARTERS.map(({ id, icon, title, instructions, items }) => ({
     id,
     icon,

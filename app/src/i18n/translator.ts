@@ -10,6 +10,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { I18n } from 'i18n-js';
+import { pickTranslation } from './catalog';
 import { MESSAGES, type MessageKey } from './messages';
 
 const DATE_PATTERNS = {
@@ -39,9 +40,8 @@ export interface Translator {
 }
 
 function createTranslator(language: Language): Translator {
-  const phraseIndex = language === 'en' ? 0 : 1;
   const phrases = Object.fromEntries(
-    Object.entries(MESSAGES).map(([key, pair]) => [key, pair[phraseIndex]]),
+    Object.entries(MESSAGES).map(([key, pair]) => [key, pickTranslation(pair, language)]),
   );
   // Keys are flat and contain dots, so the scope separator must be another character.
   const i18n = new I18n({ [language]: phrases }, { locale: language, defaultSeparator: '|' });
@@ -78,7 +78,10 @@ function createTranslator(language: Language): Translator {
   return translator;
 }
 
-export const TRANSLATORS: Record<Language, Translator> = {
-  en: createTranslator('en'),
-  pt: createTranslator('pt'),
-};
+const translators: Partial<Record<Language, Translator>> = {};
+
+/** Built on first use, so that start-up pays for one language only. */
+export function getTranslator(language: Language): Translator {
+  translators[language] ??= createTranslator(language);
+  return translators[language];
+}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { TRANSLATORS } from '../../../app/src/i18n/translator';
+import { getTranslator } from '../../../app/src/i18n/translator';
 
-export const { t } = TRANSLATORS.pt;
+export const { t } = getTranslator('pt');
 
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
