@@ -26,7 +26,8 @@ async function removeOpenTargets(requests) {
   ]);
   url.hostname = LOOPBACK_HOST;
   url.searchParams.set('RID', Number(url.searchParams.get('RID')) + 1);
-  await fetch(url, { method: 'POST', body });
+  // The emulator closes the socket after each reply without announcing it, so a reused one can fail.
+  await fetch(url, { method: 'POST', headers: { Connection: 'close' }, body });
 }
 
 /**
