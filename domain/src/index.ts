@@ -10,6 +10,7 @@ export * from './data/callables';
 export * from './data/collections';
 export * from './data/instants';
 export * from './data/querySpec';
+export * from './data/region';
 export * from './data/serverDocuments';
 export * from './dates';
 export * from './errors';

@@ -16,8 +16,6 @@ import {
 } from '../input/forms';
 import { LIMITS } from '../input/limits';
 
-export const FUNCTIONS_REGION = 'southamerica-east1';
-
 /** Long enough to erase a large practice. */
 export const CALLABLE_TIMEOUT_SECONDS = 300;
 

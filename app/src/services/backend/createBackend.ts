@@ -1,4 +1,5 @@
-import { FUNCTIONS_REGION } from '@entretempo/domain';
+// The package's index would build every schema before the first screen.
+import { FUNCTIONS_REGION } from '@entretempo/domain/data/region';
 import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence, type Auth, type Persistence } from 'firebase/auth';
 import type { FirestoreSettings } from 'firebase/firestore';
