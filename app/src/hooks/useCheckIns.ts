@@ -8,13 +8,15 @@ import {
   type CheckInEntry,
   type CheckInValues,
   type DateRange,
+  type Emotion,
   type LocalDate,
   type Mood,
   type QuerySpec,
 } from '@entretempo/domain';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { getDeviceTime } from '../services/device/locale';
 import { useToday } from '../stores/device';
+import { readDraft, writeDraft } from '../stores/drafts';
 import type { Live } from '../stores/liveData';
 import { saveEntry } from '../stores/outbox';
 import { useDraft } from './useDraft';
@@ -23,6 +25,9 @@ import { useOutboxRecords } from './useOutboxRecords';
 import { useRecordAuthor, useUser } from './useUser';
 
 export const RECENT_CHECK_IN_DAYS = 30;
+
+const DRAFT_KEY = 'checkIn';
+const NO_EMOTIONS: Emotion[] = [];
 
 export interface CheckInDraft extends Omit<CheckInValues, 'mood'> {
   mood: Mood | null;
@@ -73,11 +78,19 @@ export function useCheckInEditor(): CheckInEditor {
   const author = useRecordAuthor();
   const today = useToday();
   const { server, entries } = useRecentCheckIns();
-  const draft = useDraft<Partial<CheckInDraft>>('checkIn');
+  const draft = useDraft<Partial<CheckInDraft>>(DRAFT_KEY);
   const savedEntry = entries.find((entry) => entry.date === today);
 
-  const { mood = null, emotions = [], intensity = null, note = '' } = savedEntry ?? {};
+  const { mood = null, emotions = NO_EMOTIONS, intensity = null, note = '' } = savedEntry ?? {};
   const values = { mood, emotions, intensity, note, startedOn: today, ...draft.value };
+
+  // Only touched fields are drafted, so an entry that loads late keeps its text.
+  // The identity is stable, so that a change to one field does not render the others.
+  const change = useCallback(
+    (changes: Partial<CheckInValues>): void =>
+      writeDraft(DRAFT_KEY, { startedOn: today, ...readDraft<object>(DRAFT_KEY), ...changes }),
+    [today],
+  );
 
   return {
     savedEntry,
@@ -86,8 +99,7 @@ export function useCheckInEditor(): CheckInEditor {
     isPrivate: (savedEntry ? savedEntry.link_id : author.linkId) === null,
     values,
     hasUnsavedChanges: draft.value !== undefined,
-    // Only touched fields are drafted, so an entry that loads late keeps its text.
-    change: (changes) => draft.write({ startedOn: today, ...draft.value, ...changes }),
+    change,
     discard: draft.clear,
     save: async (chosenMood) => {
       const payload = buildCheckInEntry(

@@ -6,9 +6,6 @@ import type { OutboxEntry, OutboxRecord } from '../services/sync/outboxRecord';
 import type { OutboxTable } from '../services/sync/outboxTable';
 import { sendEntry } from '../services/sync/sendEntry';
 
-/** Lets the screen show the saved record before the request competes for the main thread. */
-const SEND_DELAY_MS = 120;
-
 export const useOutboxStore = create<{ records: OutboxRecord[] }>(() => ({ records: [] }));
 
 let outbox: Outbox | null = null;
@@ -22,7 +19,7 @@ export function getOutbox(): Outbox {
 export async function saveEntry(entry: OutboxEntry): Promise<void> {
   const { save, flush } = getOutbox();
   await save(entry);
-  setTimeout(flush, SEND_DELAY_MS);
+  void flush();
 }
 
 export async function startOutbox(userId: string, table: OutboxTable | null): Promise<void> {

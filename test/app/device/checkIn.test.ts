@@ -4,7 +4,7 @@ import { State, usePanGesture, useTapGesture } from 'react-native-gesture-handle
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { listDocuments } from '../standIns/firestore';
 import { setConnected } from '../standIns/netInfo';
-import { adjustSlider, pressButton, pressControl, t, waitForSend } from '../support/interactions';
+import { adjustSlider, pressButton, pressControl, t } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { PATIENT, TODAY } from '../support/practice';
 
@@ -29,7 +29,6 @@ test('two taps from Home save a check-in', async () => {
   await pressControl('radio', t('mood.4'));
   await pressButton(t('checkIn.save'));
   expect(screen.getByText('Hoje, 15:00 · Bem')).toBeVisible();
-  await waitForSend();
   expect(findTodayCheckIn()).toMatchObject({
     patient_id: PATIENT.id,
     mood: 4,
@@ -40,7 +39,6 @@ test('two taps from Home save a check-in', async () => {
 test('a double tap on a face does not press the control that appears under it', async () => {
   await pressControl('radio', t('mood.4'), 0);
   await pressControl('button', t('checkIn.save'), 0);
-  await waitForSend();
   expect(findTodayCheckIn()).toBeUndefined();
 });
 
@@ -48,7 +46,6 @@ test('a check-in saved offline is sent when the connection returns', async () =>
   await act(async () => setConnected(false));
   await pressControl('radio', t('mood.4'));
   await pressButton(t('checkIn.save'));
-  await waitForSend();
   expect(findTodayCheckIn()).toBeUndefined();
 
   await act(async () => setConnected(true));
@@ -122,7 +119,6 @@ describe('the intensity slider', () => {
     await incrementSlider(4);
     await adjustSlider(label, 'decrement');
     await pressButton(t('checkIn.save'));
-    await waitForSend();
     expect(findTodayCheckIn()).toMatchObject({ intensity: 2 });
   });
 });

@@ -10,7 +10,7 @@ import {
 } from '../standIns/firestore';
 import { callFunction } from '../standIns/functions';
 import { setAppState } from '../standIns/systemEvents';
-import { advanceTime, pressButton, pressControl, t, waitForSend } from '../support/interactions';
+import { advanceTime, pressButton, pressControl, t } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { NOW, PATIENT, PSYCHOLOGIST, TODAY } from '../support/practice';
 
@@ -111,7 +111,6 @@ describe('midnight', () => {
     await advanceTime(MINUTE_MS);
     expect(screen.getByText(t('checkIn.carriedOver', { date: '20 jan' }))).toBeVisible();
     await pressButton(t('checkIn.save'));
-    await waitForSend();
     expect(listDocuments('checkIns').at(-1)).toMatchObject({ date: '2027-01-21', mood: 4 });
   });
 });

@@ -1,14 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { listDocuments } from '../standIns/firestore';
 import { callFunction } from '../standIns/functions';
-import {
-  fillField,
-  pressButton,
-  pressControl,
-  queryDialog,
-  t,
-  waitForSend,
-} from '../support/interactions';
+import { fillField, pressButton, pressControl, queryDialog, t } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { PSYCHOLOGIST, SESSION_NOTE, TEXT_ANSWER } from '../support/practice';
 
@@ -31,7 +24,6 @@ test('the review dialog records what was done', async () => {
   await pressButton(t('review.open'));
   await pressControl('radio', t('reviewAction.called'));
   await pressButton(t('review.save'));
-  await waitForSend();
   expect(listDocuments('clinicalNotes').at(-1)).toMatchObject({
     kind: 'alert_review',
     review: { action: 'called' },
@@ -72,7 +64,6 @@ test('the versions dialog keeps the earlier text of an edited note', async () =>
   await fillField(t('note.edit'), 'Texto revisado.');
   await fireEvent.press(screen.getAllByRole('button', { name: t('note.save') }).at(-1));
   await pressButton(t('note.showVersions'));
-  await waitForSend();
   expect(within(queryDialog()).getByText(SESSION_NOTE)).toBeVisible();
   expect(within(queryDialog()).getByText('Texto revisado.')).toBeVisible();
 });

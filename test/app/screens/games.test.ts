@@ -4,7 +4,7 @@ import { MINUTE_MS, STROOP_COLORS } from '@entretempo/domain';
 import { PALETTES } from '../../../app/src/theme/tokens';
 import { listDocuments } from '../standIns/firestore';
 import { setAppState } from '../standIns/systemEvents';
-import { advanceTime, pressButton, t, waitForSend } from '../support/interactions';
+import { advanceTime, pressButton, t } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { PATIENT } from '../support/practice';
 
@@ -60,7 +60,6 @@ describe('memory', () => {
     }
     await advanceTime(500);
     expect(screen.getByText('0:03')).toBeVisible();
-    await waitForSend();
     expect(listDocuments('gameSessions').at(-1)).toMatchObject({ game: 'memory', score: 994 });
   });
 });

@@ -9,7 +9,6 @@ import {
   pressControl,
   queryDialog,
   t,
-  waitForSend,
 } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import {
@@ -71,7 +70,6 @@ test('a pending activity submits an answer of each item type', async () => {
   await adjustSlider('Quanta calma ela trouxe?', 'increment');
   await pressControl('checkbox', 'Respirar');
   await pressButton(t('activity.submit'));
-  await waitForSend();
   expect(listDocuments('responses')).toMatchObject([
     { state: 'submitted', answers: { moment: 'Tranquila', calm: 0, steps: [0] } },
   ]);

@@ -15,11 +15,6 @@ export async function pressControl(role, name, pageY = (pressCount += 1) * 100) 
   await advanceTime(0);
 }
 
-/** Covers the delay between a save and its send. */
-export function waitForSend() {
-  return advanceTime(200);
-}
-
 export function pressButton(name) {
   return pressControl('button', name);
 }

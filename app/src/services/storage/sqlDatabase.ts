@@ -43,6 +43,10 @@ async function migrateSchema(database: SqlDatabase): Promise<void> {
 export async function prepareDatabase(database: SqlDatabase): Promise<SqlDatabase> {
   // Overwrites deleted rows, so that their text does not remain in the file.
   await database.execAsync('PRAGMA secure_delete = ON');
+  // A commit is then one append and one flush, and still survives a power loss.
+  await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // The whole log is read at launch, so it is kept to a tenth of the default page count.
+  await database.execAsync('PRAGMA wal_autocheckpoint = 100');
   await migrateSchema(database);
 
   // expo-sqlite prepares and executes in separate async steps, so concurrent calls can reorder.

@@ -67,6 +67,8 @@ export async function pruneStorage(currentUserId: string | null): Promise<void> 
     'DELETE FROM cache WHERE user_id IS NOT ? OR written_at < (SELECT MAX(written_at) FROM cache) - ?',
     [currentUserId, CACHE_RETENTION_MS],
   );
+  // The write-ahead log holds the text of deleted rows until it is truncated.
+  await database.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
 /** Call when the server confirms that the account still exists. */
