@@ -153,6 +153,20 @@ test.describe('the invite list', () => {
     expect((await waitForMail(invite.invite_email)).code).toBe(invite.invite_code);
   });
 
+  test('is offered on the dashboard when only the oldest of many e-mails failed', async ({
+    openDevice,
+  }) => {
+    const psychologist = await seedUser('psychologist');
+    for (const mailStatus of ['failed', ...Array(7).fill('sent')]) {
+      const invitee = { name: 'Paula', email: createEmailAddress() };
+      const invite = await seedInvite(psychologist, invitee, Date.now());
+      await updateDocument('careLinks', invite.id, { mail_status: mailStatus });
+    }
+    const page = await openDevice(psychologist);
+    await clickButton(page, 'View');
+    await expectText(page, 'E-mail failed');
+  });
+
   test('revokes an invite', async ({ openDevice }) => {
     const { page } = await openInviteList(openDevice, { mail_status: 'sent' });
     await clickAndConfirm(page, 'Revoke');

@@ -15,6 +15,17 @@ export function selectInvites(psychologistId: string): LinkQuery {
   };
 }
 
+export function selectUndeliveredInvites(psychologistId: string): LinkQuery {
+  return {
+    collection,
+    where: [
+      ['psychologist_id', '==', psychologistId],
+      ['status', '==', 'invited'],
+      ['mail_status', '==', 'failed'],
+    ],
+  };
+}
+
 export function selectArchivedLinks(psychologistId: string): LinkQuery {
   return {
     collection,

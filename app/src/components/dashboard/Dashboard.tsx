@@ -17,6 +17,7 @@ import { useIsConnected } from '../../hooks/useUser';
 import { usePsychologistNavigation } from '../../navigation/routes';
 import { useToday } from '../../stores/device';
 import { InviteList } from '../invites/InviteList';
+import { UndeliveredInviteNotice } from '../invites/UndeliveredInviteNotice';
 import { BlockedReminderBanner } from '../reminders/BlockedReminderBanner';
 import { SyncNotices } from '../sync/SyncNotices';
 import { Button } from '../ui/Button';
@@ -135,6 +136,7 @@ function PatientList({
             onViewChange={setView}
             onSortOrderChange={setSortOrder}
           />
+          {view !== 'invites' && <UndeliveredInviteNotice onView={() => setView('invites')} />}
         </ListCell>
       }
       ListFooterComponent={<ListCell>{renderFooter()}</ListCell>}

@@ -8,7 +8,6 @@ import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
-import { Notice } from '../ui/Notice';
 import { DASHBOARD_VIEWS, PATIENT_FILTERS, type DashboardView } from './dashboardViews';
 
 /** Bounds the reads behind the invite count; a full page shows as "5+". */
@@ -60,19 +59,6 @@ export function DashboardFilters({
           onPress={() => setIsOpen(true)}
         />
       </View>
-      {view !== 'invites' &&
-        invites?.some(
-          (invite) => invite.status === 'invited' && invite.mail_status === 'failed',
-        ) && (
-          <Notice tone="watch" icon="mail" body={t('invite.someFailed')}>
-            <Button
-              label={t('sync.view')}
-              variant="secondary"
-              size="small"
-              onPress={() => onViewChange('invites')}
-            />
-          </Notice>
-        )}
       {isOpen && (
         <Dialog
           title={t('dashboard.filterAndSort')}
