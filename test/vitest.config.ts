@@ -19,7 +19,11 @@ export default defineConfig({
         test: {
           name: 'backend',
           include: ['{rules,functions}/**/*.test.ts'],
-          setupFiles: ['support/isolateProject.ts', 'support/seedProperties.ts'],
+          setupFiles: [
+            'support/isolateProject.ts',
+            'support/seedProperties.ts',
+            'support/avoidMidnight.ts',
+          ],
           testTimeout: 90_000,
           hookTimeout: 90_000,
         },

@@ -1,4 +1,4 @@
-import { DAY_MS, GAMES, type Stored, type User } from '@entretempo/domain';
+import { DAY_MS, GAMES, type RandomSource, type Stored, type User } from '@entretempo/domain';
 import { refreshSummary } from '../../functions/src/followUp/refreshSummary';
 import { rollOverLink } from '../../functions/src/jobs/rollOverLink';
 import { refreshThread } from '../../functions/src/messages/refreshThread';
@@ -19,6 +19,7 @@ export async function seedPatient(
   profile: Partial<User>,
   plan: HistoryPlan,
   replayedDaysAgo = [0],
+  random: RandomSource = Math.random,
 ): Promise<Care> {
   const now = Date.now();
   const care = await seedLink(
@@ -31,7 +32,7 @@ export async function seedPatient(
     care,
     now,
     today: getDateInZone(now, SAMPLE_TIME_ZONE),
-    random: Math.random,
+    random,
   });
   await writeRecords(records);
 

@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import {
   DAY_MS,
   foldText,
@@ -6,6 +7,7 @@ import {
   type Stored,
   type User,
 } from '@entretempo/domain';
+import { randomLcg } from 'd3-random';
 import { listStarters } from '../../app/src/i18n/starters';
 import { reflectReviews } from '../../functions/src/followUp/onNoteWritten';
 import { endLink } from '../../functions/src/links/archiveLink';
@@ -77,6 +79,8 @@ function seedSamplePatient(
     { ...buildProfile(name), emergency_contact: emergencyContact },
     { ...USUAL_PLAN, ...plan },
     replayedDaysAgo,
+    // Seeded per patient, so that the screen tours meet the same data on every run.
+    randomLcg(crc32(name)),
   );
 }
 

@@ -23,7 +23,7 @@ import {
   runSchedules,
   test,
 } from './fixtures';
-import { getPatientRow } from './flows';
+import { getPatientRow, waitUntilStored } from './flows';
 
 const TITLE = 'Pausa do dia';
 
@@ -207,6 +207,7 @@ test.describe('the library', () => {
     await getField(page, 'Title').fill('Unfinished');
     await clickButton(page, 'Back');
     await clickButton(page, 'Not now');
+    await waitUntilStored(page, 'Unfinished');
     await page.reload();
     await expect(getField(page, 'Title')).toHaveValue('Unfinished');
 

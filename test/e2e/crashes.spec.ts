@@ -7,6 +7,7 @@ import {
   updateDocument,
 } from '../support/scenario';
 import { clickButton, expect, expectText, ports, test } from './fixtures';
+import { waitUntilStored } from './flows';
 
 // The tests take turns on the receiver's port.
 test.describe.configure({ mode: 'default' });
@@ -33,7 +34,10 @@ test('a rendering crash is reported and shows a recovery screen that works', asy
   await expectText(page, 'Something went wrong');
   await expect.poll(() => receiver.reports.join()).toContain('"type":"TypeError"');
 
-  await updateDocument('progress', care.patient.id, { recent_streaks: [] });
+  await updateDocument('progress', care.patient.id, {
+    recent_streaks: [{ from: '2020-01-01', to: '2020-01-01' }],
+  });
+  await waitUntilStored(page, '2020-01-01');
   await clickButton(page, 'Restart');
   await expectText(page, 'Clinical words');
 });

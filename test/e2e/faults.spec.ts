@@ -35,7 +35,7 @@ import {
   submitSignIn,
   test,
 } from './fixtures';
-import { createEmailAddress, getPatientRow, submitPatientSignUp } from './flows';
+import { createEmailAddress, getPatientRow, submitPatientSignUp, waitUntilStored } from './flows';
 
 const COMMIT_URL = /documents:commit/;
 
@@ -228,6 +228,7 @@ test('a failed message is kept through a reload and its retry sends it once', as
   await expectText(page, /· Not sent$/);
 
   await page.unroute(COMMIT_URL);
+  await waitUntilStored(page, 'unconfirmedMessages');
   await page.reload();
   await clickButton(page, 'Try again');
   await expectText(page, /· Sent$/);

@@ -1,6 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 import { getPorts, LOOPBACK_HOST, PROJECT_ID, TEST_PASSWORD } from '../../dev/environment';
 import { trackListenSessions } from '../support/listenSessions';
+import { MIDNIGHT_MARGIN_MS, waitPastMidnight } from '../support/midnight';
 
 export { expect };
 
@@ -11,6 +12,11 @@ export const WIDE = { viewport: { width: 1400, height: 900 } };
 const NETWORK_LOG_PATTERN = /Failed to load resource|Could not reach Cloud Firestore backend/;
 
 export const test = base.extend({
+  stableDate: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, use) => use(await waitPastMidnight()),
+    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
+  ],
   /** Console errors and uncaught exceptions. Any that a test leaves here fails it. */
   // eslint-disable-next-line no-empty-pattern
   pageErrors: async ({}, use) => {

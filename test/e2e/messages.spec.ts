@@ -101,6 +101,15 @@ test.describe('a long thread', () => {
     await expect.poll(async () => (await readDocument('messages', id)).read_at).not.toBeNull();
   });
 
+  test('marks each message that arrives as read', async ({ openDevice }) => {
+    const page = await openThread(openDevice, 'patient');
+    await expect(getText(page, 'Message 45')).toBeInViewport();
+    for (const body of ['Message 46', 'Message 47', 'Message 48']) {
+      const { id } = await seedRecord(buildMessageRecord(care, 'psychologist', body));
+      await expect.poll(async () => (await readDocument('messages', id)).read_at).not.toBeNull();
+    }
+  });
+
   test('loads older messages on scroll', async ({ openDevice }) => {
     const page = await openThread(openDevice, 'patient');
     await getText(page, 'Message 45').hover();

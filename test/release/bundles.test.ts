@@ -69,6 +69,7 @@ test('a web build without settings names them and contacts no backend', async ()
   const requestedOrigins = new Set();
   page.on('request', (request) => requestedOrigins.add(new URL(request.url()).origin));
   await page.goto(origin, { waitUntil: 'networkidle' });
+  await page.getByText(/FIREBASE_API_KEY/).waitFor();
 
   expect(await page.innerText('body')).toContain(
     'FIREBASE_API_KEY, FIREBASE_PROJECT_ID, FIREBASE_APP_ID',

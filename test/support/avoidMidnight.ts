@@ -1,0 +1,4 @@
+import { beforeEach } from 'vitest';
+import { waitPastMidnight } from './midnight';
+
+beforeEach(waitPastMidnight);
