@@ -32,6 +32,15 @@ const sendInvite = (overrides = {}, psychologist = care.psychologist) =>
 const redeemCode = (inviteCode) =>
   getOutcome(callAs(care.patient, 'redeemInvite', { inviteCode, acceptsSharing: true }));
 
+test.each(['Nowhere/Unknown', 'constructor', '+99:99'])(
+  'a link in the time zone %s is archived on the default date',
+  async (timeZone) => {
+    await updateDocument('careLinks', care.linkId, { time_zone: timeZone });
+    await callAs(care.psychologist, 'archiveLink', { linkId: care.linkId });
+    expect((await readDocument('careLinks', care.linkId)).archived_on).toBe(getDate());
+  },
+);
+
 describe('invites', () => {
   test('a retried request yields one code and one e-mail', async () => {
     const requestId = randomUUID();
@@ -81,6 +90,17 @@ describe('invites', () => {
       'invite_unknown',
       'already_linked',
     ]);
+  });
+
+  test('an expired invite is not renewed while another to its address is open', async () => {
+    const { linkId } = await sendInvite();
+    setClock(Date.now() + 15 * DAY_MS);
+    await sendInvite();
+    expect(
+      await getOutcome(
+        callAs(care.psychologist, 'resendInvite', { linkId, requestId: randomUUID() }),
+      ),
+    ).toBe('invite_already_open');
   });
 
   test('a failed e-mail is visible, and is sent on a later retry', async () => {

@@ -34,6 +34,12 @@ test("the e-mail is in the account's language", async () => {
   expect((await collectMail(user.email))[0].subject).toBe('Your password reset code');
 });
 
+test('overlapping retries of one request queue one e-mail', async () => {
+  const input = { requestId: randomUUID(), email: user.email, language: 'pt' };
+  await Promise.all([1, 2].map(() => callAs(null, 'requestPasswordReset', input)));
+  expect(await collectMail(user.email)).toHaveLength(1);
+});
+
 test('the code is stored only as a hash', async () => {
   const code = await requestCode();
   const stored = await readDocument('resetCodes', getResetCodeId(user.email));

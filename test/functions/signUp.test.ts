@@ -1,7 +1,7 @@
 import { DAY_MS } from '@entretempo/domain';
 import { expect, test } from 'vitest';
 import { auth } from '../../functions/src/platform/firebase';
-import { callAs, countOutcomes, createLogin, getOutcome } from '../support/functionCalls';
+import { callAs, countOutcomes, createLogin, getOutcome, setClock } from '../support/functionCalls';
 import { readDocument, seedInvite, seedUser } from '../support/scenario';
 
 const DETAILS = {
@@ -37,6 +37,17 @@ test('a psychologist is stored in normalised form, with the role claim', async (
     crp: '06/12345',
   });
   expect((await auth.getUser(login.id)).customClaims).toEqual({ role: 'psychologist' });
+});
+
+test('a session revoked before sign-up was finished cannot use the new account', async () => {
+  const login = await createLogin();
+  const revokedSession = { ...login, claims: { auth_time: Math.floor(Date.now() / 1000) } };
+  setClock(Date.now() + 5000);
+  await auth.revokeRefreshTokens(login.id);
+  await callAs(login, 'completeSignUp', PSYCHOLOGIST);
+  expect(await getOutcome(callAs(revokedSession, 'revokeInvite', { linkId: 'any' }))).toBe(
+    'session_expired',
+  );
 });
 
 test.each([

@@ -8,6 +8,7 @@ import {
   type Role,
   type User,
 } from '@entretempo/domain';
+import type { UserRecord } from 'firebase-admin/auth';
 import { activateInvite, findRedeemableInvite } from '../links/inviteRedemption';
 import { definePublicCallable, requireSignIn, type CallContext } from '../platform/callables';
 import { readDocument, runTransaction } from '../platform/documents';
@@ -40,16 +41,26 @@ export function buildUser(input: SignUpInput, email: string, now: Instant): User
   };
 }
 
+function hasRevokedSessions({ tokensValidAfterTime = '', metadata }: UserRecord): boolean {
+  return Date.parse(tokensValidAfterTime) > Date.parse(metadata.creationTime);
+}
+
 /** Returns the role of the stored user, which a concurrent call may have created first. */
 async function createUser(
-  userId: string,
+  login: UserRecord,
   email: string,
   input: SignUpInput,
   context: CallContext,
 ): Promise<Role> {
+  const { userId, signedInAt } = requireSignIn(context.request);
   const linkId =
     input.role === 'patient' ? await findRedeemableInvite(input.inviteCode, userId, context) : null;
-  const user = { ...buildUser(input, email, context.now), active_link_id: linkId };
+  const user = {
+    ...buildUser(input, email, context.now),
+    active_link_id: linkId,
+    // A reset before sign-up had no profile to stamp, and older ID tokens are still valid.
+    password_reset_at: hasRevokedSessions(login) ? signedInAt : null,
+  };
 
   return runTransaction(async (transaction, writer) => {
     const existingUser = await readDocument('users', userId, transaction);
@@ -81,6 +92,6 @@ export const completeSignUp = definePublicCallable('completeSignUp', async (inpu
   if (existingUser && !(await isRepeatedSignUp(existingUser, input)))
     throw new AppError('email_in_use');
 
-  const role = existingUser?.role ?? (await createUser(userId, login.email, input, context));
+  const role = existingUser?.role ?? (await createUser(login, login.email, input, context));
   await auth.setCustomUserClaims(userId, { role });
 });

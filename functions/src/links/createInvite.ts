@@ -1,19 +1,11 @@
-import {
-  AppError,
-  isInviteOpen,
-  selectOwnLinksByEmail,
-  type CallableInput,
-  type CareLink,
-  type Stored,
-  type User,
-} from '@entretempo/domain';
+import type { CallableInput, CareLink, Stored, User } from '@entretempo/domain';
 import { enqueueMail } from '../mail/enqueueMail';
 import { defineCallable } from '../platform/callables';
 import { readDocument, runTransaction } from '../platform/documents';
 import { hashKey } from '../platform/hashKey';
-import { runQuery } from '../platform/queries';
 import { claimRateLimitSlot } from '../platform/rateLimits';
 import { INVITE_SEND_LIMIT, issueInvite, type IssuedInvite } from './inviteCodes';
+import { requireInvitableAddress } from './requireInvitableAddress';
 
 export function buildInviteLink(
   psychologist: Stored<User>,
@@ -41,21 +33,12 @@ export function buildInviteLink(
   };
 }
 
-/** Consults only the caller's own links, so the reply reveals nothing about other accounts. */
 export const createInvite = defineCallable(
   'createInvite',
   ['psychologist'],
   async (input, { user, now }) => {
     const linkId = hashKey(user.id, input.requestId, input.email);
-    const matches = await Promise.all([
-      runQuery(selectOwnLinksByEmail(user.id, 'patient_email', input.email)),
-      runQuery(selectOwnLinksByEmail(user.id, 'invite_email', input.email)),
-    ]);
-    const otherLinks = matches.flat().filter((link) => link.id !== linkId);
-    if (otherLinks.some((link) => link.status === 'active'))
-      throw new AppError('already_your_patient');
-    if (otherLinks.some((link) => isInviteOpen(link, now)))
-      throw new AppError('invite_already_open');
+    await requireInvitableAddress({ psychologistId: user.id, email: input.email, linkId }, now);
 
     await claimRateLimitSlot(INVITE_SEND_LIMIT, user.id, now);
     const link = buildInviteLink(user, input, await issueInvite(now));

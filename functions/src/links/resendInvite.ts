@@ -6,6 +6,7 @@ import { runQuery } from '../platform/queries';
 import { claimRateLimitSlot } from '../platform/rateLimits';
 import { INVITE_SEND_LIMIT, issueInvite } from './inviteCodes';
 import { readUnredeemedInvite } from './readUnredeemedInvite';
+import { requireInvitableAddress } from './requireInvitableAddress';
 
 /** Sends an open invite's code again, or a new code when the invite has expired. */
 export const resendInvite = defineCallable(
@@ -23,6 +24,10 @@ export const resendInvite = defineCallable(
       if (link.status === 'revoked' || link.invite_email === null)
         throw new AppError('invite_revoked');
       if (link.invite_request_id === requestId) return;
+      await requireInvitableAddress(
+        { psychologistId: user.id, email: link.invite_email, linkId },
+        now,
+      );
 
       writer.update('careLinks', linkId, {
         ...(isInviteOpen(link, now) ? {} : renewal),

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, RESET_CODE_LIFETIME_MINUTES } from '@entretempo/domain';
 import { enqueueMail } from '../mail/enqueueMail';
 import { definePublicCallable } from '../platform/callables';
-import { commitBatch, readDocument } from '../platform/documents';
+import { readDocument, runTransaction } from '../platform/documents';
 import { claimRateLimitSlot, type RateLimit } from '../platform/rateLimits';
 import { getResetCodeId } from './resetCodes';
 
@@ -20,8 +20,11 @@ export const requestPasswordReset = definePublicCallable(
     const previousRequest = await readDocument('resetCodes', id);
     if (previousRequest?.request_id === requestId) return;
 
-    await claimRateLimitSlot(REQUEST_LIMIT, id, now);
-    await commitBatch((writer) => {
+    const claim = await claimRateLimitSlot(REQUEST_LIMIT, id, now);
+    const isRepeated = await runTransaction(async (transaction, writer) => {
+      // A retry can overlap the call that it repeats.
+      const latestRequest = await readDocument('resetCodes', id, transaction);
+      if (latestRequest?.request_id === requestId) return true;
       writer.set('resetCodes', id, {
         request_id: requestId,
         code_hash: null,
@@ -33,6 +36,8 @@ export const requestPasswordReset = definePublicCallable(
         { kind: 'password_reset', to: email, language, source_id: requestId },
         now,
       );
+      return false;
     });
+    if (isRepeated) await claim.release();
   },
 );

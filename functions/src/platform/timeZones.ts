@@ -3,8 +3,11 @@ import { DEFAULT_TIME_ZONE, toLocalDate, type Instant, type LocalDate } from '@e
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
+const MAXIMUM_OFFSET_MINUTES = 14 * 60;
+
 function toZonedTime(instant: Instant, timeZone: string): TZDate {
-  const isKnownZone = !Number.isNaN(tzOffset(timeZone, new Date(instant)));
+  // `tzOffset` accepts "+99:99", and returns NaN or even an object for an unknown name.
+  const isKnownZone = Math.abs(tzOffset(timeZone, new Date(instant))) <= MAXIMUM_OFFSET_MINUTES;
   return new TZDate(instant, isKnownZone ? timeZone : DEFAULT_TIME_ZONE);
 }
 
