@@ -369,14 +369,20 @@ service cloud.firestore {
         return version.note_id == noteId && data.diff(version).changedKeys().size() == 0;
       }
 
+      function isValidConflict(conflict) {
+        return hasExactly(conflict, ['version_id', 'body'])
+          && isUuid(conflict.version_id)
+          && isText(conflict.body, 0, 20000);
+      }
+
       function isValidNote(data) {
         return hasExactly(data, [
             'link_id', 'psychologist_id', 'kind', 'date', 'body', 'review', 'is_deleted',
-            'version_id', 'conflict_version_id', 'is_edited', 'created_at', 'updated_at'
+            'version_id', 'conflict', 'is_edited', 'created_at', 'updated_at'
           ])
           && isUser(data.psychologist_id)
           && matchesVersion(data)
-          && (data.conflict_version_id == null || isUuid(data.conflict_version_id))
+          && (data.conflict == null || isValidConflict(data.conflict))
           && data.is_edited is bool
           && data.created_at is timestamp
           && data.updated_at is timestamp;

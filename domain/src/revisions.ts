@@ -12,6 +12,11 @@ export function getMergeRevision(newer: Revisioned): Instant {
   return newer.updated_at + 1;
 }
 
+/** The revision of a merge that left out the text of `newer`. It does not acknowledge `newer`. */
+export function getPartialMergeRevision(newer: Revisioned): Instant {
+  return newer.updated_at + 2;
+}
+
 /** Returns a revision after `previous`, even when the device clock has moved back. */
 export function createRevision(
   now: Instant,
@@ -19,7 +24,7 @@ export function createRevision(
 ): Required<Revisioned> {
   if (!previous) return { updated_at: now, parent_revisions: [] };
   return {
-    updated_at: Math.max(now, getMergeRevision(previous) + 1),
+    updated_at: Math.max(now, getPartialMergeRevision(previous) + 1),
     parent_revisions: [...(previous.parent_revisions ?? []), previous.updated_at],
   };
 }

@@ -4,6 +4,7 @@ import {
   countDaysBetween,
   getNextDueDate,
   isPastDue,
+  mergeAnswers,
   sanitizeAnswers,
   shiftDate,
 } from '@entretempo/domain';
@@ -33,6 +34,24 @@ test.each([
     applyResponse('submitted'),
     isPastDue(assignment, '2027-01-07') ? 'overdue' : status,
   ]).toEqual(expected);
+});
+
+test('a submission that precedes archiving is not counted as missed', () => {
+  expect(
+    computeResponseChanges(
+      {
+        status: 'cancelled',
+        missed_before_archive: true,
+        submitted_at: null,
+        template_snapshot: SAMPLE_CONTENT,
+      },
+      { state: 'submitted', answers: {}, updated_at: 2, utc_offset_minutes: 0 },
+    ),
+  ).toMatchObject({ status: 'done', missed_before_archive: false });
+});
+
+test("an untouched checklist does not clear another device's options", () => {
+  expect(mergeAnswers({ steps: [0, 1] }, { steps: [] })).toEqual({ steps: [0, 1] });
 });
 
 test('a withheld response changes nothing', () => {

@@ -56,7 +56,8 @@ test('an edit keeps the earlier version', async ({ openDevice }) => {
   await expect(page.getByRole('dialog')).toContainText(/Sono melhor.*Relata insônia/);
 });
 
-test('edits from two devices keep both texts', async ({ openDevice }) => {
+/** Returns the device whose edit arrived first. */
+async function editOnTwoDevices(openDevice) {
   const [phone, laptop] = [await openNotes(openDevice), await openNotes(openDevice)];
   await phone.context().setOffline(true);
   await editNote(phone, 'From the phone');
@@ -65,8 +66,19 @@ test('edits from two devices keep both texts', async ({ openDevice }) => {
   await expectNoText(laptop, 'Pending sync');
 
   await phone.context().setOffline(false);
-  for (const text of ['From the phone', 'Also edited on another device:', 'From the laptop'])
-    await expectText(laptop, text);
+  await expectText(laptop, 'Also edited on another device:');
+  return laptop;
+}
+
+test('edits from two devices keep both texts', async ({ openDevice }) => {
+  const laptop = await editOnTwoDevices(openDevice);
+  for (const text of ['From the phone', 'From the laptop']) await expectText(laptop, text);
+});
+
+test('search finds the text that another device replaced', async ({ openDevice }) => {
+  const laptop = await editOnTwoDevices(openDevice);
+  await laptop.getByRole('searchbox', { name: 'Search notes' }).fill('laptop');
+  await expectText(laptop, '1 note found');
 });
 
 test('a deleted note can be restored', async ({ openDevice }) => {

@@ -155,7 +155,7 @@ test.each([
   ['game sessions by link', domain.selectLinkGameSessions(linkId, 'memory'), 'psychologist'],
   ['assignments by patient', domain.selectOwnAssignments(patient.id, ['pending']), 'patient'],
   ['assignments by link', domain.selectLinkAssignments(linkId), 'psychologist'],
-  ['responses by patient', domain.selectWithheldResponses(patient.id), 'patient'],
+  ['responses by patient', domain.selectUnsubmittedResponses(patient.id), 'patient'],
   ['achievements by patient', domain.selectPatientRecords('achievements', patient.id), 'patient'],
   ['links by patient', domain.selectPatientRecords('careLinks', patient.id), 'patient'],
   ['links by psychologist', domain.selectInvites(psychologist.id), 'psychologist'],

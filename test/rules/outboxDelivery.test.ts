@@ -92,6 +92,33 @@ test('a check-in from a device that never saw the stored one keeps its details',
   expect(await readDocument('checkIns', first.id)).toMatchObject({ mood: 3, ...details });
 });
 
+test('a private check-in is never merged into a shared one', async () => {
+  const { id, data } = await seedRecord(buildCheckInRecord(care, getDate(), 4));
+  const privateRecord = buildCheckInRecord(care, getDate(), 2, {
+    link_id: null,
+    note: 'Private',
+    updated_at: data.updated_at + 1000,
+  });
+  expect(await sendRecord('checkIn', privateRecord)).toBe('superseded');
+  expect(await readDocument('checkIns', id)).toMatchObject({ mood: 4, note: '' });
+});
+
+test('a newer mood is stored, and its note refused on every send, when two notes do not fit', async () => {
+  const storedNote = 'a'.repeat(600);
+  const { id, data } = await seedRecord(
+    buildCheckInRecord(care, getDate(), 4, { note: storedNote }),
+  );
+  const record = buildCheckInRecord(care, getDate(), 1, {
+    note: 'b'.repeat(500),
+    updated_at: data.updated_at + 1000,
+  });
+  expect([await sendRecord('checkIn', record), await sendRecord('checkIn', record)]).toEqual([
+    'superseded',
+    'superseded',
+  ]);
+  expect(await readDocument('checkIns', id)).toMatchObject({ mood: 1, note: storedNote });
+});
+
 test('an edit of a revision that the device saw can remove its note', async () => {
   const { id, data } = await seedRecord(
     buildCheckInRecord(care, getDate(), 3, { note: 'Morning' }),

@@ -1,58 +1,24 @@
 import {
-  buildCheckInEntry,
-  buildCheckInId,
-  isOnEndedLink,
+  filterByRange,
   mergeCheckIns,
   selectOwnCheckIns,
   selectOwnCheckInsInRange,
   type CheckInEntry,
-  type CheckInValues,
   type DateRange,
-  type Emotion,
-  type LocalDate,
-  type Mood,
   type QuerySpec,
 } from '@entretempo/domain';
-import { useCallback, useMemo } from 'react';
-import { getDeviceTime } from '../services/device/locale';
-import { useToday } from '../stores/device';
-import { readDraft, writeDraft } from '../stores/drafts';
+import { useMemo } from 'react';
 import type { Live } from '../stores/liveData';
-import { saveEntry } from '../stores/outbox';
-import { useDraft } from './useDraft';
 import { useLiveQuery } from './useLiveData';
 import { useOutboxRecords } from './useOutboxRecords';
-import { useRecordAuthor, useUser } from './useUser';
+import { useUser } from './useUser';
 
 export const RECENT_CHECK_IN_DAYS = 30;
-
-const DRAFT_KEY = 'checkIn';
-const NO_EMOTIONS: Emotion[] = [];
-
-export interface CheckInDraft extends Omit<CheckInValues, 'mood'> {
-  mood: Mood | null;
-  startedOn: LocalDate;
-}
 
 export interface OwnCheckIns {
   server: Live<CheckInEntry[]>;
   /** Server and unsent entries, newest first. */
   entries: CheckInEntry[];
-}
-
-interface CheckInEditor {
-  savedEntry: CheckInEntry | undefined;
-  /** True until the cache or the server has said whether today has an entry. */
-  isLoading: boolean;
-  /** True when today's entry belongs to a link that has ended. */
-  isLocked: boolean;
-  /** True when no psychologist can read the entry. An edit never changes this. */
-  isPrivate: boolean;
-  values: CheckInDraft;
-  hasUnsavedChanges: boolean;
-  change(changes: Partial<CheckInValues>): void;
-  discard(): void;
-  save(mood: Mood): Promise<void>;
 }
 
 function useOwnCheckIns(spec: QuerySpec<'checkIns'>): OwnCheckIns {
@@ -71,49 +37,6 @@ export function useRecentCheckIns(): OwnCheckIns {
 }
 
 export function useCheckInsInRange(range: DateRange): OwnCheckIns {
-  return useOwnCheckIns(selectOwnCheckInsInRange(useUser().id, range));
-}
-
-export function useCheckInEditor(): CheckInEditor {
-  const author = useRecordAuthor();
-  const today = useToday();
-  const { server, entries } = useRecentCheckIns();
-  const draft = useDraft<Partial<CheckInDraft>>(DRAFT_KEY);
-  const savedEntry = entries.find((entry) => entry.date === today);
-
-  const { mood = null, emotions = NO_EMOTIONS, intensity = null, note = '' } = savedEntry ?? {};
-  const values = { mood, emotions, intensity, note, startedOn: today, ...draft.value };
-
-  // Only touched fields are drafted, so an entry that loads late keeps its text.
-  // The identity is stable, so that a change to one field does not render the others.
-  const change = useCallback(
-    (changes: Partial<CheckInValues>): void =>
-      writeDraft(DRAFT_KEY, { startedOn: today, ...readDraft<object>(DRAFT_KEY), ...changes }),
-    [today],
-  );
-
-  return {
-    savedEntry,
-    isLoading: !savedEntry && server.data === undefined && server.errorCode === null,
-    isLocked: savedEntry !== undefined && isOnEndedLink(savedEntry, author.linkId),
-    isPrivate: (savedEntry ? savedEntry.link_id : author.linkId) === null,
-    values,
-    hasUnsavedChanges: draft.value !== undefined,
-    change,
-    discard: draft.clear,
-    save: async (chosenMood) => {
-      const payload = buildCheckInEntry(
-        { ...values, mood: chosenMood },
-        author,
-        getDeviceTime(),
-        entries,
-      );
-      await saveEntry({
-        kind: 'checkIn',
-        id: buildCheckInId(author.patientId, payload.date),
-        payload,
-      });
-      draft.clear();
-    },
-  };
+  const { server, entries } = useOwnCheckIns(selectOwnCheckInsInRange(useUser().id, range));
+  return { server, entries: filterByRange(entries, range) };
 }

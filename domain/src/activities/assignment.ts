@@ -95,7 +95,8 @@ export function computeResponseChanges(
   if (response.state === 'withheld' || assignment.submitted_at !== null) return null;
   return {
     // The rules accept a submission only before cancellation, and cancelling keeps answers.
-    status: assignment.status === 'cancelled' ? 'cancelled' : 'done',
+    status: toAssignmentFacts(assignment).cancelled ? 'cancelled' : 'done',
+    missed_before_archive: false,
     answers: sanitizeAnswers(assignment.template_snapshot.items, response.answers),
     submitted_at: response.updated_at,
     submitted_on: getDeviceDate({

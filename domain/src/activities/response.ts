@@ -43,23 +43,34 @@ export function sanitizeAnswers(items: readonly ActivityItem[], answers: Answers
   return Object.fromEntries(items.map((item) => [item.id, sanitizeAnswer(item, answers[item.id])]));
 }
 
+/** Keeps each text as typed, trailing space included, unless only its stored form fits the limit. */
+export function sanitizeDraftAnswers(items: readonly ActivityItem[], answers: Answers): Answers {
+  const typedTexts = Object.entries(answers).filter(
+    ([, answer]) => typeof answer === 'string' && answer.length <= LIMITS.textAnswer,
+  );
+  return { ...sanitizeAnswers(items, answers), ...Object.fromEntries(typedTexts) };
+}
+
+function isBlankAnswer(answer: Answer): boolean {
+  return answer === null || (Array.isArray(answer) && answer.length === 0);
+}
+
+function mergeAnswer(older: Answer | undefined, newer: Answer): Answer {
+  if (typeof older === 'string' && typeof newer === 'string')
+    return mergeTexts(normalizeText(older), normalizeText(newer));
+  return isBlankAnswer(newer) ? (older ?? newer) : newer;
+}
+
 /** Combines drafts that two devices wrote independently. No text is dropped. */
 export function mergeAnswers(older: Answers, newer: Answers): Answers {
   const merged = { ...older };
-  for (const [itemId, answer] of Object.entries(newer)) {
-    const olderAnswer = older[itemId] ?? null;
-    merged[itemId] =
-      typeof answer === 'string' && typeof olderAnswer === 'string'
-        ? mergeTexts(olderAnswer, answer)
-        : (answer ?? olderAnswer);
-  }
+  for (const [itemId, answer] of Object.entries(newer))
+    merged[itemId] = mergeAnswer(older[itemId], answer);
   return merged;
 }
 
 export function countBlankAnswers(items: readonly ActivityItem[], answers: Answers): number {
-  return Object.values(sanitizeAnswers(items, answers)).filter(
-    (answer) => answer === null || (Array.isArray(answer) && answer.length === 0),
-  ).length;
+  return Object.values(sanitizeAnswers(items, answers)).filter(isBlankAnswer).length;
 }
 
 export function hasOverlongAnswer(answers: Answers): boolean {

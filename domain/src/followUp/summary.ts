@@ -5,7 +5,7 @@ import { ADHERENCE_WINDOW_DAYS } from './adherence';
 import type { Episode } from './episodes';
 import { computeIndicators, MOOD_WINDOW_DAYS, type Indicators } from './indicators';
 import { listDailyMoods } from './mood';
-import type { Timeline } from './timeline';
+import type { TimelineRecords } from './timeline';
 
 export interface SummaryFigures {
   /** The patient's date for which the figures were computed. */
@@ -32,7 +32,7 @@ export interface Summary extends SummaryFigures {
 }
 
 export function computeSummaryFigures(
-  timeline: Timeline,
+  timeline: TimelineRecords,
   linkedOn: LocalDate,
   today: LocalDate,
 ): SummaryFigures {

@@ -20,10 +20,15 @@ export interface TimelineAssignment extends AssignmentFacts {
   title: string;
 }
 
-/** A link's recent records without their text, so that charts and figures cost one read. */
-export interface Timeline {
+export interface TimelineRecords {
   check_ins: TimelineCheckIn[];
   assignments: TimelineAssignment[];
+}
+
+/** A link's recent records without their text, so that charts and figures cost one read. */
+export interface Timeline extends TimelineRecords {
+  /** The last date that it covers. A cached copy says nothing about later dates. */
+  as_of: LocalDate;
 }
 
 /** Records that were read again. Each replaces its entry. */
@@ -32,7 +37,7 @@ export interface TimelineSources {
   assignments: readonly Stored<Assignment>[];
 }
 
-export const EMPTY_TIMELINE: Timeline = { check_ins: [], assignments: [] };
+export const EMPTY_TIMELINE: TimelineRecords = { check_ins: [], assignments: [] };
 
 function replaceById<T extends { id: string }>(
   entries: readonly T[],
@@ -43,7 +48,7 @@ function replaceById<T extends { id: string }>(
 }
 
 export function updateTimeline(
-  timeline: Timeline,
+  timeline: TimelineRecords,
 
   sources: TimelineSources,
   today: LocalDate,
@@ -72,6 +77,7 @@ export function updateTimeline(
   // Ids end with the date, so the last entry is the latest. It is kept at any age for `lastCheckIn`.
   const latestCheckIn = checkIns.at(-1);
   return {
+    as_of: today,
     check_ins: checkIns.filter(
       (checkIn) => checkIn.date >= checkInCutoff || checkIn === latestCheckIn,
     ),

@@ -22,12 +22,17 @@ export interface NoteVersion extends NoteContent {
   written_at: Instant;
 }
 
+/** A version from another device whose text was replaced without being seen. */
+export interface NoteConflict {
+  version_id: string;
+  body: string;
+}
+
 export interface ClinicalNote extends NoteContent {
   link_id: string;
   psychologist_id: string;
   version_id: string;
-  /** A version from another device whose text was replaced without being seen. */
-  conflict_version_id: string | null;
+  conflict: NoteConflict | null;
   is_edited: boolean;
   created_at: Instant;
   updated_at: Instant;
@@ -44,16 +49,19 @@ export function pickNoteContent({
 }
 
 export function listVisibleVersionIds(note: ClinicalNote): string[] {
-  return note.conflict_version_id ? [note.version_id, note.conflict_version_id] : [note.version_id];
+  return note.conflict ? [note.version_id, note.conflict.version_id] : [note.version_id];
 }
 
-function findConflictVersionId(note: ClinicalNote, version: NoteVersion): string | null {
+/** Returns the body, followed by the text of an unresolved conflict. */
+export function getFullNoteText({ body, conflict }: ClinicalNote): string {
+  return [body, conflict?.body].filter(Boolean).join('\n\n');
+}
+
+function findUnseenConflict(note: ClinicalNote, version: NoteVersion): NoteConflict | null {
   if (!version.parent_ids.includes(note.version_id) && note.body !== version.body)
-    return note.version_id;
-  const earlierConflictId = note.conflict_version_id;
-  return earlierConflictId && !version.parent_ids.includes(earlierConflictId)
-    ? earlierConflictId
-    : null;
+    return { version_id: note.version_id, body: note.body };
+  const { conflict } = note;
+  return conflict && !version.parent_ids.includes(conflict.version_id) ? conflict : null;
 }
 
 /** Returns the note after `version`. `note` is null for the first version. */
@@ -62,18 +70,20 @@ export function applyNoteVersion(
   versionId: string,
   version: NoteVersion,
 ): ClinicalNote {
-  const conflictVersionId = note ? findConflictVersionId(note, version) : null;
+  const unseenConflict = note && findUnseenConflict(note, version);
+  // Only an edit merges the two texts, so a conflict outlasts deletion and restoration.
+  const keptConflict = note && (note.is_deleted || version.is_deleted) ? note.conflict : null;
   const changesContent =
     note !== null &&
     (note.body !== version.body || note.date !== version.date || note.kind !== version.kind);
   return {
     ...pickNoteContent(version),
     // A deletion must not hide text that its author never saw.
-    is_deleted: version.is_deleted && conflictVersionId === null,
+    is_deleted: version.is_deleted && unseenConflict === null,
     link_id: version.link_id,
     psychologist_id: version.psychologist_id,
     version_id: versionId,
-    conflict_version_id: conflictVersionId,
+    conflict: unseenConflict ?? keptConflict,
     is_edited: changesContent || (note?.is_edited ?? false),
     created_at: note?.created_at ?? version.written_at,
     updated_at: version.written_at,

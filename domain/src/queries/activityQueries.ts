@@ -87,12 +87,13 @@ export function selectSeriesHead(psychologistId: string, seriesId: string): Assi
   };
 }
 
-export function selectWithheldResponses(patientId: string): QuerySpec<'responses'> {
+export function selectUnsubmittedResponses(patientId: string): QuerySpec<'responses'> {
   return {
     collection: 'responses',
     where: [
       ['patient_id', '==', patientId],
-      ['state', '==', 'withheld'],
+      ['state', 'in', ['draft', 'withheld']],
     ],
+    orderBy: [['updated_at', 'desc']],
   };
 }

@@ -83,7 +83,7 @@ export function writeLinkActivation(
     linked_on: today,
     next_rollover_at: getNextMidnight(now, patient.time_zone),
   });
-  writer.set('timelines', link.id, EMPTY_TIMELINE);
+  writer.set('timelines', link.id, { ...EMPTY_TIMELINE, as_of: today });
   writer.set('summaries', link.id, {
     ...computeSummaryFigures(EMPTY_TIMELINE, today, today),
     status: 'active',

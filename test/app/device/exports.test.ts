@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { files } from '../standIns/fileSystem';
+import { listDocuments, updateDocument } from '../standIns/firestore';
 import { setConnected } from '../standIns/netInfo';
 import { printAsync } from '../standIns/print';
 import { pressButton, pressControl, t } from '../support/interactions';
@@ -35,6 +36,14 @@ describe('the report', () => {
     await pressControl('checkbox', t('report.includeNotes'));
     await pressButton(t('report.share'));
     expect(readSharedFile()).toContain(SESSION_NOTE);
+  });
+
+  test('includes both texts of a note that two devices edited', async () => {
+    const conflict = { version_id: 'other', body: 'Do outro aparelho.' };
+    updateDocument('clinicalNotes', listDocuments('clinicalNotes').at(-1).id, { conflict });
+    await pressControl('checkbox', t('report.includeNotes'));
+    await pressButton(t('report.share'));
+    expect(readSharedFile()).toContain(conflict.body);
   });
 
   test('replaces the file of the previous export', async () => {

@@ -1,5 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { listDocuments } from '../standIns/firestore';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  listDocuments,
+  readDocument,
+  setListenerError,
+  updateDocument,
+} from '../standIns/firestore';
 import { callFunction } from '../standIns/functions';
 import { fillField, pressButton, pressControl, queryDialog, t } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
@@ -28,6 +33,60 @@ test('the review dialog records what was done', async () => {
     kind: 'alert_review',
     review: { action: 'called' },
   });
+});
+
+describe('a review draft whose alert has ended', () => {
+  let episodes;
+  beforeEach(async () => {
+    episodes = readDocument('summaries', 'link-diego').episodes;
+    await pressButton(t('review.open'));
+    await pressControl('radio', t('reviewAction.no_action'));
+    await fireEvent(queryDialog(), 'requestClose');
+    const laterEpisode = { ...episodes[0], id: 'link-diego_9' };
+    await act(async () => updateDocument('summaries', 'link-diego', { episodes: [laterEpisode] }));
+  });
+
+  test('is saved for that alert, not for a later one', async () => {
+    await pressButton(t('review.continue'));
+    await pressButton(t('review.save'));
+    expect(listDocuments('clinicalNotes').at(-1).review.episode_ids).toEqual(
+      episodes.map(({ id }) => id),
+    );
+  });
+});
+
+describe('with an unreachable timeline that is a week behind the summary', () => {
+  beforeEach(() =>
+    act(async () => {
+      setListenerError('timelines', 'unreachable');
+      updateDocument('summaries', 'link-diego', { as_of: '2027-01-27' });
+    }),
+  );
+
+  test('the brief does not count that week as missed', async () => {
+    expect(screen.getByText('5 de 7')).toBeVisible();
+  });
+
+  test('the overview says when the records were last updated', async () => {
+    expect(screen.getByText(t('patient.cachedRecords', { time: 'Hoje, 15:00' }))).toBeVisible();
+  });
+
+  test('the adherence dialog draws no days', async () => {
+    await pressButton(t('adherence.explain'));
+    expect(within(queryDialog()).queryAllByRole('img')).toHaveLength(0);
+  });
+});
+
+test('relative dates follow a patient who is already on the next date', async () => {
+  await act(async () => updateDocument('summaries', 'link-diego', { as_of: '2027-01-21' }));
+  expect(screen.getByText('19 jan, 00:00 · Muito mal')).toBeVisible();
+});
+
+test('an activity that was overdue at archiving shows as missed', async () => {
+  const { id } = listDocuments('assignments').findLast(({ status }) => status === 'overdue');
+  updateDocument('assignments', id, { status: 'cancelled', missed_before_archive: true });
+  await pressControl('tab', t('patientTab.activities'));
+  expect(screen.getByText(t('outcome.missed'))).toBeVisible();
 });
 
 test('the adherence dialog shows the days behind the figure', async () => {

@@ -4,6 +4,7 @@ import { callFunction } from '../standIns/functions';
 import { setConnected } from '../standIns/netInfo';
 import {
   adjustSlider,
+  advanceTime,
   fillField,
   pressButton,
   pressControl,
@@ -107,6 +108,13 @@ test('a calendar day opens its check-in', async () => {
   await launchApp(PATIENT, 'progress');
   await pressButton('19 jan 2027: Muito bem');
   expect(within(queryDialog()).getByText('Almoço com a família. Ri muito.')).toBeVisible();
+});
+
+test('an open calendar moves to a new month with the date', async () => {
+  await launchApp(PATIENT, 'progress');
+  jest.setSystemTime(Date.parse('2027-02-01T09:00-03:00'));
+  await advanceTime(60_000);
+  expect(screen.getByText('Fevereiro de 2027')).toBeVisible();
 });
 
 test('Messages shows both sides of the thread', async () => {

@@ -9,11 +9,11 @@ import {
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { usePatientToday } from '../../hooks/usePatientToday';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeDueDate } from '../../i18n/descriptions';
 import { usePsychologistNavigation } from '../../navigation/routes';
 import { callFunction } from '../../services/backend/callFunction';
-import { useToday } from '../../stores/device';
 import type { Tone } from '../../theme/tokens';
 import { Badge, BadgeRow } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -42,7 +42,7 @@ function SentAssignmentCard({
 }): ReactNode {
   const translator = useTranslator();
   const { t, formatDate } = translator;
-  const today = useToday();
+  const today = usePatientToday();
   const [showsAnswers, setShowsAnswers] = useState(false);
   const {
     id,
@@ -62,7 +62,11 @@ function SentAssignmentCard({
         </Text>
       </View>
       <BadgeRow>
-        <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
+        {assignment.missed_before_archive ? (
+          <Badge tone="watch" label={t('outcome.missed')} />
+        ) : (
+          <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
+        )}
         {getAssignmentOutcome(toAssignmentFacts(assignment), today) === 'late' && (
           <Badge tone="watch" icon="clock" label={t('outcome.late')} />
         )}

@@ -1,9 +1,9 @@
 import { getCheckInClockTime, type CheckInEntry } from '@entretempo/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePatientToday } from '../../hooks/usePatientToday';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeCheckInDetails } from '../../i18n/descriptions';
-import { useToday } from '../../stores/device';
 import { BadgeRow } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { MoodFace } from './MoodFace';
@@ -17,7 +17,7 @@ export function CheckInDetails({
   badge?: ReactNode;
 }): ReactNode {
   const translator = useTranslator();
-  const day = translator.formatDay(entry.date, useToday());
+  const day = translator.formatDay(entry.date, usePatientToday());
   const details = describeCheckInDetails(entry, translator);
 
   return (

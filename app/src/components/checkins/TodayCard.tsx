@@ -1,6 +1,6 @@
 import { buildCheckInId, type Mood } from '@entretempo/domain';
 import type { ReactNode } from 'react';
-import { useCheckInEditor } from '../../hooks/useCheckIns';
+import { useCheckInEditor } from '../../hooks/useCheckInEditor';
 import { useTranslator } from '../../hooks/useTranslator';
 import { usePatientNavigation } from '../../navigation/routes';
 import { SyncBadge } from '../sync/SyncBadge';

@@ -10,7 +10,7 @@ import {
 } from '@entretempo/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLiveDocument } from '../../hooks/useLiveData';
+import { isBehindSummary, useTimeline } from '../../hooks/useTimeline';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeAdherenceSum } from '../../i18n/descriptions';
 import type { Tone } from '../../theme/tokens';
@@ -104,7 +104,9 @@ export function AdherenceDialog({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslator();
-  const timeline = useLiveDocument('timelines', summary.id);
+  const { data, errorCode } = useTimeline(summary);
+  // An older timeline would draw the days that it lacks as missed.
+  const timeline = { data: isBehindSummary(data, summary) ? undefined : data, errorCode };
   const { adherence, adherenceTerms } = summary.indicators;
   return (
     <Dialog title={t('adherence.explain')} onClose={onClose}>

@@ -79,7 +79,7 @@ export function MoodInsights({
 }): ReactNode {
   const { t } = useTranslator();
   const [dayCount, setDayCount] = useState(30);
-  const range = getRangeEndingOn(summary.as_of, dayCount);
+  const range = getRangeEndingOn(timeline.as_of, dayCount);
   const checkIns = filterByRange(timeline.check_ins, range);
   const sessionNotes =
     useLiveQuery(selectSessionNotesSince(useNoteScope(summary.id), range.from)).data ?? [];

@@ -1,7 +1,7 @@
 import type { Stored, Summary } from '@entretempo/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLiveDocument } from '../../hooks/useLiveData';
+import { useTimeline } from '../../hooks/useTimeline';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useToday } from '../../stores/device';
 import { Button } from '../ui/Button';
@@ -10,6 +10,7 @@ import { Notice } from '../ui/Notice';
 import { AlertBanner } from './AlertBanner';
 import type { PatientDialog } from './PatientDialogs';
 import { SessionBriefCard } from './SessionBriefCard';
+import { UnfinishedReviewNotice } from './UnfinishedReviewNotice';
 
 export function PatientOverview({
   summary,
@@ -18,7 +19,8 @@ export function PatientOverview({
   summary: Stored<Summary>;
   onOpenDialog(dialog: PatientDialog): void;
 }): ReactNode {
-  const { t, formatDate } = useTranslator();
+  const { t, formatDate, formatInstant } = useTranslator();
+  const timeline = useTimeline(summary);
   const today = useToday();
   const date = formatDate(summary.as_of, 'full');
 
@@ -36,8 +38,16 @@ export function PatientOverview({
         <Notice tone="subtle" icon="clock" body={t('dashboard.figuresFrom', { date })} />
       )}
       <AlertBanner summary={summary} onReview={() => onOpenDialog('review')} />
-      <LiveContent source={useLiveDocument('timelines', summary.id)} skeletonRowCount={2}>
-        {(timeline) => <SessionBriefCard summary={summary} timeline={timeline} />}
+      <UnfinishedReviewNotice summary={summary} onContinue={() => onOpenDialog('review')} />
+      {timeline.errorCode !== null && timeline.updatedAt !== null && (
+        <Notice
+          tone="watch"
+          icon="clock"
+          body={t('patient.cachedRecords', { time: formatInstant(timeline.updatedAt, today) })}
+        />
+      )}
+      <LiveContent source={timeline} skeletonRowCount={2}>
+        {(loaded) => <SessionBriefCard summary={summary} timeline={loaded} />}
       </LiveContent>
       <View className="-mx-3.5 -my-2 flex-row flex-wrap justify-between">
         <Button

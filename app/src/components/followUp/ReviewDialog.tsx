@@ -2,20 +2,13 @@ import {
   countCharacters,
   LIMITS,
   REVIEW_ACTIONS,
-  type ReviewAction,
   type Stored,
   type Summary,
 } from '@entretempo/domain';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useDraft } from '../../hooks/useDraft';
-import {
-  createNoteTarget,
-  reviseNoteTarget,
-  saveNote,
-  useNoteScope,
-  type NoteTarget,
-} from '../../hooks/useNotes';
+import { saveNote, useNoteScope } from '../../hooks/useNotes';
+import { useReviewDraft } from '../../hooks/useReviewDraft';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeReason } from '../../i18n/descriptions';
 import { useToday } from '../../stores/device';
@@ -24,15 +17,10 @@ import { SubmitButton } from '../ui/ActionFeedback';
 import { Section } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 import { Dialog } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { FieldError, TextField } from '../ui/TextField';
 import { ContactButtons } from './ContactButtons';
-
-interface ReviewDraft {
-  target: NoteTarget;
-  action: ReviewAction | null;
-  body: string;
-}
 
 export function ReviewDialog({
   summary: liveSummary,
@@ -47,24 +35,15 @@ export function ReviewDialog({
   // A signal that arrives while the dialog is open was not seen, so this review must not cover it.
   const [summary] = useState(liveSummary);
   const scope = useNoteScope(summary.id);
-  const draft = useDraft<ReviewDraft>(`review:${summary.id}`);
+  const draft = useReviewDraft(summary);
   const { action = null, body = '' } = draft.value ?? {};
   const [hasSubmitted, setHasSubmitted] = useState(false);
-
-  function changeDraft(changes: Partial<ReviewDraft>): void {
-    draft.write({
-      action,
-      body,
-      ...changes,
-      target: reviseNoteTarget(draft.value?.target ?? createNoteTarget()),
-    });
-  }
 
   const submission = useAction(async () => {
     if (!draft.value || !action) return setHasSubmitted(true);
     const review = {
       action,
-      episode_ids: summary.episodes.map((episode) => episode.id),
+      episode_ids: draft.episodeIds,
       seen_very_low_revisions: summary.very_low_revisions,
     };
     await saveNote(scope, draft.value.target, {
@@ -95,11 +74,19 @@ export function ReviewDialog({
         </>
       }
     >
-      <Text variant="small" tone="subtle">
-        {summary.episodes
-          .map(({ reason }) => describeReason(reason, 'short', summary, translator))
-          .join('\n')}
-      </Text>
+      {draft.isForClosedEpisodes ? (
+        <Notice
+          icon="edit-3"
+          title={t('review.unfinishedTitle')}
+          body={t('review.unfinishedBody')}
+        />
+      ) : (
+        <Text variant="small" tone="subtle">
+          {summary.episodes
+            .map(({ reason }) => describeReason(reason, 'short', summary, translator))
+            .join('\n')}
+        </Text>
+      )}
       <Section title={t('review.reachOut')}>
         <ContactButtons linkId={summary.id} onNavigate={onClose} />
       </Section>
@@ -109,7 +96,7 @@ export function ReviewDialog({
           options={REVIEW_ACTIONS}
           value={action}
           getLabel={(option) => t(`reviewAction.${option}`)}
-          onChange={(option) => changeDraft({ action: option })}
+          onChange={(option) => draft.change({ action: option })}
         />
       </Section>
       <TextField
@@ -118,7 +105,7 @@ export function ReviewDialog({
         lines={[2, 8]}
         characterLimit={LIMITS.clinicalNote}
         value={body}
-        onChangeText={(text) => changeDraft({ body: text })}
+        onChangeText={(text) => draft.change({ body: text })}
       />
     </Dialog>
   );

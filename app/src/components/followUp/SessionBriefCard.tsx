@@ -16,9 +16,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLiveDocument, useLiveQuery } from '../../hooks/useLiveData';
 import { useNoteScope } from '../../hooks/useNotes';
+import { usePatientToday } from '../../hooks/usePatientToday';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatAverageMood, joinDetails } from '../../i18n/descriptions';
-import { useToday } from '../../stores/device';
 import { MoodFace } from '../checkins/MoodFace';
 import { Badge, BadgeRow } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -61,7 +61,7 @@ function LowestDay({ patientId, day }: { patientId: string; day: DatedMood }): R
         <Text variant="caption" tone="subtle">
           {joinDetails([
             t('brief.lowestDay'),
-            formatDay(day.date, useToday()),
+            formatDay(day.date, usePatientToday()),
             t(`mood.${day.mood}`),
           ])}
         </Text>
@@ -103,11 +103,11 @@ function BriefCard({
 }: BriefProps & { lastSession: LocalDate | null }): ReactNode {
   const translator = useTranslator();
   const { t, formatDay, formatDecimal } = translator;
-  const today = useToday();
+  const today = usePatientToday();
   const brief = computeSessionBrief(timeline, {
     lastSession,
     linkedOn: summary.linked_on,
-    today: summary.as_of,
+    today: timeline.as_of,
   });
   const { previousAverageMood, doneCount, missedCount } = brief;
   const sessionDate = brief.isTruncated ? null : lastSession;
@@ -150,7 +150,12 @@ export function SessionBriefCard(props: BriefProps): ReactNode {
   const sessionNotes = useLiveQuery(selectLatestSessionNote(useNoteScope(props.summary.id)));
   return (
     <LiveContent source={sessionNotes} skeletonRowCount={2}>
-      {([note]) => <BriefCard {...props} lastSession={note?.date ?? null} />}
+      {([note]) => (
+        <BriefCard
+          {...props}
+          lastSession={note && note.date <= props.timeline.as_of ? note.date : null}
+        />
+      )}
     </LiveContent>
   );
 }

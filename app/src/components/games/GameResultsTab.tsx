@@ -2,8 +2,8 @@ import { GAMES, getDeviceDate, selectLinkGameSessions, type Game } from '@entret
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { usePatientToday } from '../../hooks/usePatientToday';
 import { useTranslator } from '../../hooks/useTranslator';
-import { useToday } from '../../stores/device';
 import { TrendLine } from '../charts/TrendLine';
 import { Card } from '../ui/Card';
 import { LiveContent, LoadMore } from '../ui/LiveContent';
@@ -14,7 +14,7 @@ const PAGE_SIZE = 8;
 
 function GameHistoryCard({ linkId, game }: { linkId: string; game: Game }): ReactNode {
   const { t, formatDay, formatDuration } = useTranslator();
-  const today = useToday();
+  const today = usePatientToday();
   const pages = usePagedQuery(selectLinkGameSessions(linkId, game), PAGE_SIZE);
   const scores = (pages.data ?? []).map((session) => session.score).reverse();
 

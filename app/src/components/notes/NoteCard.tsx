@@ -1,9 +1,8 @@
-import type { ClinicalNote, Stored } from '@entretempo/domain';
+import { getFullNoteText, type ClinicalNote, type Stored } from '@entretempo/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
-import { useLiveDocument } from '../../hooks/useLiveData';
 import { createNoteTarget, saveNote, useNoteScope } from '../../hooks/useNotes';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useToday } from '../../stores/device';
@@ -24,7 +23,6 @@ export function NoteCard({ note }: { note: Stored<ClinicalNote> }): ReactNode {
   const scope = useNoteScope(note.link_id);
   const draftKey = `note:${note.id}`;
   const draft = useDraft<NoteDraft>(draftKey);
-  const conflictingBody = useLiveDocument('noteVersions', note.conflict_version_id).data?.body;
   const [hasStartedEditing, setHasStartedEditing] = useState(false);
   const [showsVersions, setShowsVersions] = useState(false);
 
@@ -35,9 +33,7 @@ export function NoteCard({ note }: { note: Stored<ClinicalNote> }): ReactNode {
   function startEditing(): void {
     setHasStartedEditing(true);
     // After a conflict the editor opens with both texts, for the author to merge.
-    draft.write(
-      createEditDraft({ ...note, body: [note.body, conflictingBody].filter(Boolean).join('\n\n') }),
-    );
+    draft.write(createEditDraft({ ...note, body: getFullNoteText(note) }));
   }
 
   if (draft.value)
@@ -63,8 +59,13 @@ export function NoteCard({ note }: { note: Stored<ClinicalNote> }): ReactNode {
         <SyncBadge kind="noteVersion" id={note.version_id} />
       </BadgeRow>
       {note.body !== '' && <ExpandableText text={note.body} lineCount={8} />}
-      {note.conflict_version_id !== null && (
-        <Notice tone="watch" icon="git-branch" title={t('note.conflict')} body={conflictingBody} />
+      {note.conflict && (
+        <Notice
+          tone="watch"
+          icon="git-branch"
+          title={t('note.conflict')}
+          body={note.conflict.body}
+        />
       )}
       <View className="-mx-2 -my-2 flex-row flex-wrap items-center justify-end">
         {note.is_edited && (

@@ -1,4 +1,9 @@
-import { createTextMatcher, type ClinicalNote, type Stored } from '@entretempo/domain';
+import {
+  createTextMatcher,
+  getFullNoteText,
+  type ClinicalNote,
+  type Stored,
+} from '@entretempo/domain';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useNotes } from '../../hooks/useNotes';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -25,7 +30,7 @@ function SearchResults({
   const [visibleCount, setVisibleCount] = useState(RESULT_PAGE_SIZE);
   const matches = useMemo(() => {
     const matchesQuery = createTextMatcher(query);
-    return notes.filter((note) => matchesQuery(note.body));
+    return notes.filter((note) => matchesQuery(getFullNoteText(note)));
   }, [notes, query]);
 
   if (matches.length === 0) return <NoMatches />;

@@ -1,4 +1,4 @@
-import { buildCheckInId, type LocalDate } from '@entretempo/domain';
+import { buildCheckInId, type DateRange, type LocalDate } from '@entretempo/domain';
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,7 +20,8 @@ export function MoodCalendar(): ReactNode {
   const { t, formatDate } = useTranslator();
   const navigation = usePatientNavigation();
   const today = useToday();
-  const [month, setMonth] = useState(() => getMonthRange(today));
+  const [chosenMonth, setChosenMonth] = useState<DateRange>();
+  const month = chosenMonth ?? getMonthRange(today);
   const [openDate, setOpenDate] = useState<LocalDate>();
   const { server, entries } = useCheckInsInRange(month);
   const openEntry = entries.find((entry) => entry.date === openDate);
@@ -66,7 +67,7 @@ export function MoodCalendar(): ReactNode {
       <MonthCalendar
         month={month}
         bounds={{ to: today }}
-        onMonthChange={setMonth}
+        onMonthChange={setChosenMonth}
         renderDay={renderDay}
       />
       {server.data === undefined && (

@@ -52,6 +52,10 @@ function buildTable(
       <p class="subtle">${t('report.nothing')}</p>`;
   return html`<h2>${title}</h2>
     <table>
+      <colgroup>
+        <col />
+        <col />
+      </colgroup>
       <thead>
         <tr>
           ${headings.map((heading, index) => html`<th>${heading}${index === headings.length - 1 && pageMark}</th>`)}
@@ -112,13 +116,13 @@ function buildAssignmentRow(
 }
 
 function buildNoteRow(
-  { date, kind, review, body }: ClinicalNote,
+  { date, kind, review, body, conflict }: ClinicalNote,
   { t, formatDate }: Translator,
 ): TableRow {
   return [
     formatDate(date, 'full'),
     joinDetails([t(`noteKind.${kind}`), review && t(`reviewAction.${review.action}`)]),
-    buildUserText(body),
+    buildUserText(conflict ? `${body}\n\n${t('note.conflict')}\n${conflict.body}` : body),
   ];
 }
 

@@ -63,6 +63,14 @@ export const activityMessages = {
     'That is fine, but answers cannot be changed after you submit.',
     'Tudo bem, mas as respostas não podem ser alteradas depois do envio.',
   ],
+  'activity.unreachableDraftTitle': [
+    'Your earlier draft could not be loaded',
+    'Não foi possível carregar seu rascunho anterior',
+  ],
+  'activity.unreachableDraftBody': [
+    'Reconnect to see it. Saving a draft keeps both texts; submitting now keeps only what is on this screen.',
+    'Conecte-se para vê-lo. Salvar o rascunho mantém os dois textos; enviar agora mantém só o que está nesta tela.',
+  ],
   'activity.submitAnyway': ['Submit anyway', 'Enviar assim mesmo'],
   'activity.yourAnswers': ['Your answers', 'Suas respostas'],
   'activity.noAnswer': ['No answer', 'Sem resposta'],

@@ -137,7 +137,10 @@ export const errorMessages = {
     'Another device saved a different version',
     'Outro aparelho salvou uma versão diferente',
   ],
-  'errorHint.superseded': ['That version was kept.', 'A versão daquele aparelho foi mantida.'],
+  'errorHint.superseded': [
+    'The text from that device was kept. This one was not sent.',
+    'O texto daquele aparelho foi mantido. Este não foi enviado.',
+  ],
   'error.check_in_locked': [
     'This check-in can no longer be edited',
     'Este check-in não pode mais ser editado',

@@ -79,6 +79,15 @@ export const followUpMessages = {
   'review.open': ['Review', 'Revisar'],
   'review.again': ['New review', 'Nova revisão'],
   'review.title': ['Review alert: %{name}', 'Revisar alerta: %{name}'],
+  'review.unfinishedTitle': [
+    'Unfinished review of an alert that has ended',
+    'Revisão inacabada de um alerta já encerrado',
+  ],
+  'review.unfinishedBody': [
+    'Save or discard it before reviewing another alert.',
+    'Salve ou descarte antes de revisar outro alerta.',
+  ],
+  'review.continue': ['Continue review', 'Continuar revisão'],
   'review.reachOut': ['Get in touch', 'Entrar em contato'],
   'review.whatWasDone': ['What was done', 'O que foi feito'],
   'review.details': ['Details (optional)', 'Detalhes (opcional)'],
@@ -138,6 +147,10 @@ export const followUpMessages = {
     'Nenhuma emoção registrada neste período.',
   ],
   'insights.allEmotions': ['Show all', 'Mostrar todas'],
+  'patient.cachedRecords': [
+    'The records below may be incomplete. Last updated: %{time}.',
+    'Os registros abaixo podem estar incompletos. Última atualização: %{time}.',
+  ],
   'patient.sections': ['Patient records', 'Registros do paciente'],
   'patient.moreActions': ['More actions', 'Mais ações'],
   'patient.arrivedLate': ['Arrived on %{date}', 'Chegou em %{date}'],

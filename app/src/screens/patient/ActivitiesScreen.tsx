@@ -1,4 +1,4 @@
-import { groupBySeries, selectWithheldResponses } from '@entretempo/domain';
+import { groupBySeries, selectUnsubmittedResponses } from '@entretempo/domain';
 import { useState, type ReactNode } from 'react';
 import { AssignmentCard, SeriesGroup } from '../../components/activities/AssignmentCard';
 import { SyncNotices } from '../../components/sync/SyncNotices';
@@ -8,13 +8,17 @@ import { Screen } from '../../components/ui/Screen';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { Text } from '../../components/ui/Text';
 import { ACTIVITY_TABS, useAssignmentsInTab, type ActivityTab } from '../../hooks/useAssignments';
-import { useLiveDocument, useLiveQuery } from '../../hooks/useLiveData';
+import { useLiveDocument } from '../../hooks/useLiveData';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useUser } from '../../hooks/useUser';
 
-function WithheldAssignment({ assignmentId }: { assignmentId: string }): ReactNode {
+const RESPONSE_PAGE_SIZE = 20;
+
+/** A cancelled activity is listed only to keep its unsent answers within reach. */
+function CancelledAssignment({ assignmentId }: { assignmentId: string }): ReactNode {
   const assignment = useLiveDocument('assignments', assignmentId).data;
-  return assignment && <AssignmentCard assignment={assignment} />;
+  return assignment?.status === 'cancelled' && <AssignmentCard assignment={assignment} />;
 }
 
 export function ActivitiesScreen(): ReactNode {
@@ -26,9 +30,9 @@ export function ActivitiesScreen(): ReactNode {
     overdue: useAssignmentsInTab('overdue'),
     done: useAssignmentsInTab('done'),
   };
-  const withheldResponses = useLiveQuery(selectWithheldResponses(useUser().id)).data ?? [];
+  const unsubmitted = usePagedQuery(selectUnsubmittedResponses(useUser().id), RESPONSE_PAGE_SIZE);
   const hasNothing =
-    withheldResponses.length === 0 &&
+    !unsubmitted.data?.length &&
     Object.values(pagesByTab).every((pages) => pages.data?.length === 0);
 
   const emptyState = (
@@ -49,8 +53,14 @@ export function ActivitiesScreen(): ReactNode {
         getLabel={(option) => t(`activities.tab.${option}`)}
         onChange={setTab}
       />
-      {tab === 'done' &&
-        withheldResponses.map(({ id }) => <WithheldAssignment key={id} assignmentId={id} />)}
+      {tab === 'done' && (
+        <>
+          {unsubmitted.data?.map(({ id }) => (
+            <CancelledAssignment key={id} assignmentId={id} />
+          ))}
+          <LoadMore pages={unsubmitted} />
+        </>
+      )}
       <LiveContent source={pagesByTab[tab]}>
         {(assignments) => {
           if (assignments.length === 0) return emptyState;

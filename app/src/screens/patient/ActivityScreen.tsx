@@ -49,7 +49,11 @@ function AnswerFooter({
     showToast(t('activity.submitted'));
     navigation.goBack();
   }
-  const submission = useAction(() => (blankCount > 0 ? setIsConfirming(true) : submitAnswers()));
+  const needsConfirmation = editor.hasUnreachableDraft || blankCount > 0;
+  const confirmation = editor.hasUnreachableDraft
+    ? { title: t('activity.unreachableDraftTitle'), body: t('activity.unreachableDraftBody') }
+    : { title: t('activity.blankTitle', { count: blankCount }), body: t('activity.blankBody') };
+  const submission = useAction(() => (needsConfirmation ? setIsConfirming(true) : submitAnswers()));
   const draftSave = useAction(async (isAutomatic?: boolean) => {
     await editor.save('draft');
     if (!isAutomatic) showToast(t('draft.saved'));
@@ -87,8 +91,7 @@ function AnswerFooter({
       {isConfirming && (
         <ConfirmDialog
           label={t('activity.submitAnyway')}
-          title={t('activity.blankTitle', { count: blankCount })}
-          body={t('activity.blankBody')}
+          {...confirmation}
           variant="primary"
           onConfirm={submitAnswers}
           onClose={() => setIsConfirming(false)}
@@ -138,6 +141,14 @@ function ActivityDetail({ assignment }: { assignment: Stored<Assignment> }): Rea
             />
             {syncBadge}
           </BadgeRow>
+          {editor.hasUnreachableDraft && (
+            <Notice
+              tone="watch"
+              icon="cloud-off"
+              title={t('activity.unreachableDraftTitle')}
+              body={t('activity.unreachableDraftBody')}
+            />
+          )}
           {assignment.due_date < today && (
             <Notice tone="watch" icon="clock" body={t('activities.overdueHint')} />
           )}

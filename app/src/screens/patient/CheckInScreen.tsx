@@ -12,7 +12,7 @@ import { ScaleSlider } from '../../components/ui/ScaleSlider';
 import { Screen } from '../../components/ui/Screen';
 import { FieldError, TextField } from '../../components/ui/TextField';
 import { useAction } from '../../hooks/useAction';
-import { useCheckInEditor } from '../../hooks/useCheckIns';
+import { useCheckInEditor } from '../../hooks/useCheckInEditor';
 import { useTranslator } from '../../hooks/useTranslator';
 import { useActiveLink } from '../../hooks/useUser';
 import type { PatientScreenProps } from '../../navigation/routes';
@@ -22,8 +22,17 @@ export function CheckInScreen({ navigation }: PatientScreenProps<'CheckIn'>): Re
   const { t, formatDate } = useTranslator();
   const today = useToday();
   const link = useActiveLink().data;
-  const { savedEntry, isLocked, isPrivate, values, hasUnsavedChanges, change, discard, save } =
-    useCheckInEditor();
+  const {
+    savedEntry,
+    isLocked,
+    isPrivate,
+    values,
+    hasUnsavedChanges,
+    change,
+    changeNote,
+    discard,
+    save,
+  } = useCheckInEditor();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isNoteTooLong = countCharacters(values.note) > LIMITS.checkInNote;
 
@@ -96,7 +105,7 @@ export function CheckInScreen({ navigation }: PatientScreenProps<'CheckIn'>): Re
           lines={[3, 12]}
           characterLimit={LIMITS.checkInNote}
           value={values.note}
-          onChangeText={(note) => change({ note })}
+          onChangeText={changeNote}
         />
       </Card>
       {hasUnsavedChanges && <DiscardButton onDiscard={discard} />}

@@ -32,7 +32,9 @@ import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { useAppearance } from '../../hooks/useAppearance';
 import { useLiveDocument } from '../../hooks/useLiveData';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { PatientDateContext } from '../../hooks/usePatientToday';
 import { useSummary } from '../../hooks/useSummaries';
+import { useTimeline } from '../../hooks/useTimeline';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeAdherence } from '../../i18n/descriptions';
 import { usePsychologistNavigation, type PsychologistScreenProps } from '../../navigation/routes';
@@ -95,7 +97,7 @@ function PatientDetail({ summary }: { summary: Stored<Summary> }): ReactNode {
   const [dialog, setDialog] = useState<PatientDialog | null>(null);
   const [noteFocusCount, setNoteFocusCount] = useState(0);
   const linkId = summary.id;
-  const timeline = useLiveDocument('timelines', linkId).data;
+  const timeline = useTimeline(summary).data;
   const checkIns = usePagedQuery(selectLinkCheckIns(linkId), CHECK_IN_PAGE_SIZE);
 
   function selectTab(nextTab: typeof tab, focusesNote = false): void {
@@ -232,7 +234,11 @@ export function PatientScreen({
   }
   return (
     <LiveScreen title={t('tab.Patients')} source={summary}>
-      {(loaded) => <PatientDetail key={linkId} summary={loaded} />}
+      {(loaded) => (
+        <PatientDateContext value={loaded.as_of}>
+          <PatientDetail key={linkId} summary={loaded} />
+        </PatientDateContext>
+      )}
     </LiveScreen>
   );
 }

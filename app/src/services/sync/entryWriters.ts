@@ -4,6 +4,7 @@ import {
   countDaysBetween,
   getDeviceDate,
   getMergeRevision,
+  getPartialMergeRevision,
   hasOverlongAnswer,
   isOnEndedLink,
   LIMITS,
@@ -60,18 +61,22 @@ async function writeCheckIn(
 
   if (stored.updated_at > entry.updated_at) return 'superseded';
   if (isOnEndedLink(stored, context.activeLinkId)) return 'check_in_locked';
+  // A merge would show the entry to a psychologist for whom it was not written.
+  if (stored.link_id !== null && stored.link_id !== entry.link_id) return 'superseded';
   const values = parentRevisions.includes(stored.updated_at)
     ? entry
     : { ...mergeCheckInValues(stored, entry), updated_at: getMergeRevision(entry) };
-  if (values.note.length > LIMITS.checkInNote) return 'superseded';
+  // When the two notes do not fit together, the newer mood must still reach the psychologist.
+  const isNoteTooLong = values.note.length > LIMITS.checkInNote;
 
   context.transaction.set('checkIns', id, {
     ...entry,
     ...values,
+    ...(isNoteTooLong && { note: stored.note, updated_at: getPartialMergeRevision(entry) }),
     ...getArrivalFields(stored.link_id, context),
     created_at: stored.created_at,
   });
-  return null;
+  return isNoteTooLong ? 'superseded' : null;
 }
 
 async function writeGameSession(
