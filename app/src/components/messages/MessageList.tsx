@@ -36,6 +36,13 @@ export function MessageList({
     )?.id,
   );
 
+  // FlashList reports only changed indexes, and on a full page a new message reuses the last one.
+  const latestId = messages.at(-1)?.id;
+  const isLaidOut = visibleIds.length > 0;
+  useEffect(() => {
+    if (latestId && isLaidOut) list.current?.recomputeViewableItems();
+  }, [latestId, isLaidOut]);
+
   const sendingId = messages.findLast((message) => message.delivery === 'sending')?.id;
   useEffect(() => {
     if (sendingId) list.current?.scrollToEnd({ animated: false });
