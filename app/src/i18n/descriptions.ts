@@ -48,10 +48,12 @@ export function describeCheckInDetails(
 }
 
 export function describeDueDate(
-  assignment: Pick<Assignment, 'due_date' | 'recurrence'>,
+  assignment: Pick<Assignment, 'due_date' | 'recurrence' | 'status'>,
   today: LocalDate,
-  { t, formatDay }: Translator,
+  { t, formatDate, formatDay }: Translator,
 ): string {
+  if (assignment.status === 'cancelled')
+    return t('activity.wasDueOn', { date: formatDate(assignment.due_date, 'full') });
   const dayOffset = countDaysBetween(today, assignment.due_date);
   const nearKey = (['activity.dueYesterday', 'activity.dueToday', 'activity.dueTomorrow'] as const)[
     dayOffset + 1

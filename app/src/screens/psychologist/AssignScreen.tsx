@@ -64,7 +64,11 @@ export function AssignScreen({
             <FieldError message={t('assign.patientsRequired', { limit: LIMITS.assigneeCount })} />
           )}
           <Text variant="small" tone="subtle" className="text-center">
-            {describeDueDate({ due_date: dueDate, recurrence }, today, translator)}
+            {describeDueDate(
+              { due_date: dueDate, recurrence, status: 'pending' },
+              today,
+              translator,
+            )}
           </Text>
           <SubmitButton
             label={
