@@ -95,6 +95,7 @@ describe('session brief', () => {
   test.each([
     ['no session', null, linkedOn, '2027-01-01'],
     ['a session today', today, linkedOn, today],
+    ['a session after the timeline ends', '2027-01-20', linkedOn, '2027-01-01'],
     ['a new link', null, '2027-01-05', '2027-01-05'],
     ['a session long ago', '2026-02-01', linkedOn, '2026-10-10'],
   ])('starts correctly with %s', (_name, lastSession, linkDate, expected) => {

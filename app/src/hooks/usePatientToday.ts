@@ -6,7 +6,8 @@ import { useToday } from '../stores/device';
 export const PatientDateContext = createContext<LocalDate | null>(null);
 
 /** A patient in a time zone further east reaches the next date before this device does. */
-export function usePatientToday(): LocalDate {
+export function usePatientToday(patientDate?: LocalDate): LocalDate {
   const today = useToday();
-  return getLaterDate(today, use(PatientDateContext) ?? today);
+  const contextDate = use(PatientDateContext);
+  return getLaterDate(today, patientDate ?? contextDate ?? today);
 }

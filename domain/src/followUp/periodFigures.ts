@@ -34,6 +34,8 @@ export interface SessionBrief extends PeriodFigures {
   previousAverageMood: number | null;
   /** True when the last session is older than `BRIEF_MAXIMUM_DAYS`. */
   isTruncated: boolean;
+  /** The session from which the period runs, or null for a period of fixed length. */
+  sessionDate: LocalDate | null;
 }
 
 export function computePeriodFigures(
@@ -66,19 +68,22 @@ export function computeSessionBrief(
   timeline: Timeline,
   dates: { lastSession: LocalDate | null; linkedOn: LocalDate; today: LocalDate },
 ): SessionBrief {
-  const { lastSession, linkedOn, today } = dates;
+  const { linkedOn, today } = dates;
+  // The timeline of an archived link, or a cached one, can end before the latest session.
+  const lastSession = dates.lastSession && dates.lastSession <= today ? dates.lastSession : null;
   const requestedStart = lastSession
     ? shiftDate(lastSession, 1)
     : getRangeEndingOn(today, BRIEF_DEFAULT_DAYS).from;
   const start = getEarlierDate(getLaterDate(requestedStart, linkedOn), today);
   const earliestStart = getRangeEndingOn(today, BRIEF_MAXIMUM_DAYS).from;
+  const isTruncated = start < earliestStart;
+  const sessionDate = isTruncated ? null : lastSession;
   const period = { from: getLaterDate(start, earliestStart), to: today };
   const previousPeriod = getRangeEndingOn(shiftDate(period.from, -1), countDates(period));
 
   const { check_ins: checkIns, assignments } = timeline;
   // The evening of the session's date is in no earlier brief, so its events are reported here.
-  const eventPeriod =
-    lastSession && start >= earliestStart ? { from: lastSession, to: today } : period;
+  const eventPeriod = sessionDate ? { from: sessionDate, to: today } : period;
   const { lowestDay, doneCount, missedCount } = computePeriodFigures(
     eventPeriod,
     checkIns,
@@ -92,6 +97,7 @@ export function computeSessionBrief(
     doneCount,
     missedCount,
     previousAverageMood: computeAverageMood(sumMoods(timeline.check_ins, previousPeriod)),
-    isTruncated: start < earliestStart,
+    isTruncated,
+    sessionDate,
   };
 }

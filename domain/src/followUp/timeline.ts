@@ -49,7 +49,6 @@ function replaceById<T extends { id: string }>(
 
 export function updateTimeline(
   timeline: TimelineRecords,
-
   sources: TimelineSources,
   today: LocalDate,
 ): Timeline {

@@ -47,20 +47,14 @@ function hasRevokedSessions({ tokensValidAfterTime = '', metadata }: UserRecord)
 
 /** Returns the role of the stored user, which a concurrent call may have created first. */
 async function createUser(
-  login: UserRecord,
-  email: string,
+  userId: string,
+  profile: User,
   input: SignUpInput,
   context: CallContext,
 ): Promise<Role> {
-  const { userId, signedInAt } = requireSignIn(context.request);
   const linkId =
     input.role === 'patient' ? await findRedeemableInvite(input.inviteCode, userId, context) : null;
-  const user = {
-    ...buildUser(input, email, context.now),
-    active_link_id: linkId,
-    // A reset before sign-up had no profile to stamp, and older ID tokens are still valid.
-    password_reset_at: hasRevokedSessions(login) ? signedInAt : null,
-  };
+  const user = { ...profile, active_link_id: linkId };
 
   return runTransaction(async (transaction, writer) => {
     const existingUser = await readDocument('users', userId, transaction);
@@ -83,7 +77,7 @@ async function isRepeatedSignUp(user: User, input: SignUpInput): Promise<boolean
 
 /** Idempotent: a repeated call only restores the role claim, and never changes the role. */
 export const completeSignUp = definePublicCallable('completeSignUp', async (input, context) => {
-  const { userId } = requireSignIn(context.request);
+  const { userId, signedInAt } = requireSignIn(context.request);
   const [login, existingUser] = await Promise.all([
     auth.getUser(userId).catch(ignoreMissingUser),
     readDocument('users', userId),
@@ -92,6 +86,11 @@ export const completeSignUp = definePublicCallable('completeSignUp', async (inpu
   if (existingUser && !(await isRepeatedSignUp(existingUser, input)))
     throw new AppError('email_in_use');
 
-  const role = existingUser?.role ?? (await createUser(login, login.email, input, context));
+  const profile = {
+    ...buildUser(input, login.email, context.now),
+    // A reset before sign-up had no profile to stamp, and older ID tokens are still valid.
+    password_reset_at: hasRevokedSessions(login) ? signedInAt : null,
+  };
+  const role = existingUser?.role ?? (await createUser(userId, profile, input, context));
   await auth.setCustomUserClaims(userId, { role });
 });

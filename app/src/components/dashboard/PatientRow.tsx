@@ -1,11 +1,11 @@
-import { getLaterDate, needsReview, type Stored, type Summary } from '@entretempo/domain';
+import { needsReview, type Stored, type Summary } from '@entretempo/domain';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppearance } from '../../hooks/useAppearance';
+import { usePatientToday } from '../../hooks/usePatientToday';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeReason, formatAverageMood, formatPercentage } from '../../i18n/descriptions';
 import { usePsychologistNavigation } from '../../navigation/routes';
-import { useToday } from '../../stores/device';
 import { MoodStrip } from '../charts/MoodStrip';
 import { getReasonStyle } from '../followUp/reasonStyles';
 import { Avatar } from '../ui/Avatar';
@@ -34,7 +34,7 @@ export const PatientRow = memo(function PatientRow({
   const translator = useTranslator();
   const { t, formatDate, formatDay } = translator;
   const navigation = usePsychologistNavigation();
-  const today = getLaterDate(useToday(), summary.as_of);
+  const today = usePatientToday(summary.as_of);
   const { adherence, averageMood, lastCheckIn } = summary.indicators;
 
   const badges = summary.episodes.map(({ reason }) => (

@@ -109,8 +109,7 @@ function BriefCard({
     linkedOn: summary.linked_on,
     today: timeline.as_of,
   });
-  const { previousAverageMood, doneCount, missedCount } = brief;
-  const sessionDate = brief.isTruncated ? null : lastSession;
+  const { previousAverageMood, doneCount, missedCount, sessionDate } = brief;
   const title = sessionDate
     ? `${t('brief.title')} · ${formatDay(sessionDate, today)}`
     : t('brief.lastDays', { days: brief.isTruncated ? BRIEF_MAXIMUM_DAYS : BRIEF_DEFAULT_DAYS });
@@ -150,12 +149,7 @@ export function SessionBriefCard(props: BriefProps): ReactNode {
   const sessionNotes = useLiveQuery(selectLatestSessionNote(useNoteScope(props.summary.id)));
   return (
     <LiveContent source={sessionNotes} skeletonRowCount={2}>
-      {([note]) => (
-        <BriefCard
-          {...props}
-          lastSession={note && note.date <= props.timeline.as_of ? note.date : null}
-        />
-      )}
+      {([note]) => <BriefCard {...props} lastSession={note?.date ?? null} />}
     </LiveContent>
   );
 }
